@@ -1,0 +1,29 @@
+import type { Knex } from "knex";
+import { afterAll, inject } from "vitest";
+
+import { connectToDatabase, migrateDatabase } from "../database";
+import { createDatabase, dropDatabase, generateDatabaseUrl } from "./databaseAdministration";
+
+declare module "vitest" {
+  interface ProvidedContext {
+    /** Set in vitest.config.mts. Tests create databases of their own on this server. */
+    databaseServerUrl: string;
+  }
+}
+
+type TestDatabase = { database: Knex; databaseUrl: string };
+
+/** Creates a migrated database that is dropped after the last test. Await it at the top level. */
+export async function setUpTestDatabase(): Promise<TestDatabase> {
+  const databaseUrl = generateDatabaseUrl(inject("databaseServerUrl"), "scamlight_test");
+  await createDatabase(databaseUrl);
+  const database = connectToDatabase(databaseUrl);
+
+  afterAll(async () => {
+    await database.destroy();
+    await dropDatabase(databaseUrl);
+  });
+
+  await migrateDatabase(database);
+  return { database, databaseUrl };
+}
