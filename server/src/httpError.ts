@@ -1,4 +1,4 @@
-import type { ErrorCode } from "@scamlight/contract";
+import { type ErrorCode, FREE_CHECK_LIMIT } from "@scamlight/contract";
 
 /** An error that becomes the response {errorCode, message}. message must never quote content. */
 export class HttpError extends Error {
@@ -8,5 +8,25 @@ export class HttpError extends Error {
     message: string,
   ) {
     super(message);
+  }
+}
+
+/** A 429 whose response also carries the Retry-After header. */
+export class RateLimitedError extends HttpError {
+  constructor(
+    readonly retryAfterSeconds: number,
+    message: string,
+  ) {
+    super(429, "rate_limited", message);
+  }
+}
+
+export class QuotaExceededError extends HttpError {
+  constructor() {
+    super(
+      402,
+      "quota_exceeded",
+      `All ${FREE_CHECK_LIMIT} free checks are used; no plan is active.`,
+    );
   }
 }

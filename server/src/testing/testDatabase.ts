@@ -2,6 +2,7 @@ import type { Knex } from "knex";
 import { afterAll, inject } from "vitest";
 
 import { connectToDatabase, migrateDatabase } from "../database";
+import { createJsonLogger } from "../logger";
 import { createDatabase, dropDatabase, generateDatabaseUrl } from "./databaseAdministration";
 
 declare module "vitest" {
@@ -17,13 +18,14 @@ type TestDatabase = { database: Knex; databaseUrl: string };
 export async function setUpTestDatabase(): Promise<TestDatabase> {
   const databaseUrl = generateDatabaseUrl(inject("databaseServerUrl"), "scamlight_test");
   await createDatabase(databaseUrl);
-  const database = connectToDatabase(databaseUrl);
+  const logger = createJsonLogger(process.stderr);
+  const database = connectToDatabase(databaseUrl, logger);
 
   afterAll(async () => {
     await database.destroy();
     await dropDatabase(databaseUrl);
   });
 
-  await migrateDatabase(database);
+  await migrateDatabase(databaseUrl, logger);
   return { database, databaseUrl };
 }
