@@ -6,4 +6,5 @@ export * from "./entitlement";
 export * from "./errors";
 export * from "./events";
 export * from "./limits";
+export * from "./linkInput";
 export * from "./textInput";

@@ -1,0 +1,51 @@
+import type { Brand } from "./brand.js";
+
+export const AUSTRALIA_BRANDS: Brand[] = [
+  { name: "myGov", category: "government", domains: ["my.gov.au", "mygov.in"] },
+  {
+    name: "Australian Taxation Office",
+    category: "government",
+    domains: ["ato.gov.au", "my.gov.au"],
+    aliases: ["ATO"],
+  },
+  {
+    name: "Services Australia",
+    category: "government",
+    domains: ["servicesaustralia.gov.au", "my.gov.au"],
+    aliases: ["Centrelink"],
+  },
+  {
+    name: "Australia Post",
+    category: "courier",
+    domains: ["auspost.com.au", "australiapost.com.au", "mypo.st"],
+    aliases: ["AusPost"],
+  },
+  { name: "Linkt", category: "toll", domains: ["linkt.com.au"] },
+  {
+    name: "Commonwealth Bank",
+    category: "bank",
+    domains: ["commbank.com.au", "cba.com.au"],
+    aliases: ["CommBank", "CBA"],
+  },
+  { name: "Westpac", category: "bank", domains: ["westpac.com.au", "westpac.co.nz"] },
+  { name: "ANZ", category: "bank", domains: ["anz.com.au", "anz.com", "anz.co.nz"] },
+  {
+    name: "NAB",
+    category: "bank",
+    domains: ["nab.com.au"],
+    aliases: ["National Australia Bank"],
+    isOrdinaryWord: true,
+  },
+  { name: "Bendigo Bank", category: "bank", domains: ["bendigobank.com.au"] },
+  { name: "Macquarie Bank", category: "bank", domains: ["macquarie.com.au", "macquarie.com"] },
+  { name: "Suncorp", category: "bank", domains: ["suncorp.com.au", "suncorpbank.com.au"] },
+  { name: "Telstra", category: "telecom", domains: ["telstra.com.au", "telstra.com"] },
+  { name: "Optus", category: "telecom", domains: ["optus.com.au"] },
+  { name: "NBN", category: "telecom", domains: ["nbnco.com.au", "nbn.com.au"] },
+  { name: "AGL", category: "utility", domains: ["agl.com.au"] },
+  { name: "Coles", category: "shop", domains: ["coles.com.au"], isOrdinaryWord: true },
+  { name: "Woolworths", category: "shop", domains: ["woolworths.com.au", "woolworths.co.nz"] },
+  { name: "Bunnings", category: "shop", domains: ["bunnings.com.au", "bunnings.co.nz"] },
+  { name: "Qantas", category: "travel", domains: ["qantas.com", "qantas.com.au"] },
+  { name: "Medibank", category: "insurance", domains: ["medibank.com.au"] },
+];

@@ -1,0 +1,65 @@
+import type { Brand } from "./brand.js";
+
+export const CANADA_BRANDS: Brand[] = [
+  {
+    name: "Government of Canada",
+    category: "government",
+    domains: ["canada.ca", "gc.ca"],
+    aliases: ["Service Canada"],
+  },
+  {
+    name: "Canada Revenue Agency",
+    category: "government",
+    domains: ["canada.ca", "cra-arc.gc.ca"],
+    aliases: ["CRA"],
+  },
+  {
+    name: "ServiceOntario",
+    category: "government",
+    domains: ["ontario.ca", "serviceontario.ca"],
+    aliases: ["Service Ontario"],
+  },
+  {
+    name: "Canada Post",
+    category: "courier",
+    domains: ["canadapost-postescanada.ca", "canadapost.ca", "postescanada.ca"],
+    aliases: ["Postes Canada"],
+  },
+  { name: "Purolator", category: "courier", domains: ["purolator.com"] },
+  { name: "407 ETR", category: "toll", domains: ["407etr.com"] },
+  { name: "Interac", category: "payment", domains: ["interac.ca"] },
+  {
+    name: "RBC",
+    category: "bank",
+    domains: ["rbcroyalbank.com", "rbc.com", "royalbank.com", "rbcbank.com"],
+    aliases: ["Royal Bank of Canada"],
+  },
+  {
+    name: "TD Bank",
+    category: "bank",
+    domains: ["td.com", "tdbank.com", "tdcanadatrust.com"],
+    aliases: ["TD", "TD Canada Trust"],
+  },
+  { name: "Scotiabank", category: "bank", domains: ["scotiabank.com"] },
+  { name: "BMO", category: "bank", domains: ["bmo.com"], aliases: ["Bank of Montreal"] },
+  { name: "CIBC", category: "bank", domains: ["cibc.com"] },
+  { name: "Desjardins", category: "bank", domains: ["desjardins.com"], isOrdinaryWord: true },
+  { name: "National Bank of Canada", category: "bank", domains: ["nbc.ca", "bnc.ca"] },
+  { name: "Tangerine", category: "bank", domains: ["tangerine.ca"], isOrdinaryWord: true },
+  { name: "Rogers", category: "telecom", domains: ["rogers.com"], isOrdinaryWord: true },
+  {
+    name: "Bell",
+    category: "telecom",
+    domains: ["bell.ca"],
+    aliases: ["Bell Canada"],
+    isOrdinaryWord: true,
+  },
+  { name: "Telus", category: "telecom", domains: ["telus.com"] },
+  {
+    name: "Hydro-Québec",
+    category: "utility",
+    domains: ["hydroquebec.com"],
+    aliases: ["Hydro-Quebec"],
+  },
+  { name: "BC Hydro", category: "utility", domains: ["bchydro.com"] },
+];

@@ -1,0 +1,71 @@
+import type { Brand } from "./brand.js";
+
+export const INDIA_BRANDS: Brand[] = [
+  {
+    name: "Income Tax Department",
+    category: "government",
+    domains: ["incometax.gov.in", "incometaxindia.gov.in"],
+  },
+  { name: "UIDAI", category: "government", domains: ["uidai.gov.in"], aliases: ["Aadhaar"] },
+  { name: "EPFO", category: "government", domains: ["epfindia.gov.in"] },
+  {
+    name: "Reserve Bank of India",
+    category: "government",
+    domains: ["rbi.org.in"],
+    aliases: ["RBI"],
+  },
+  { name: "TRAI", category: "government", domains: ["trai.gov.in"] },
+  { name: "Parivahan", category: "toll", domains: ["parivahan.gov.in"], aliases: ["eChallan"] },
+  { name: "India Post", category: "courier", domains: ["indiapost.gov.in", "ippbonline.com"] },
+  { name: "Blue Dart", category: "courier", domains: ["bluedart.com"] },
+  { name: "Delhivery", category: "courier", domains: ["delhivery.com"] },
+  {
+    name: "State Bank of India",
+    category: "bank",
+    domains: ["sbi.co.in", "sbi.bank.in", "onlinesbi.com", "sbicard.com", "sbi"],
+    aliases: ["SBI", "YONO", "OnlineSBI"],
+  },
+  {
+    name: "HDFC Bank",
+    category: "bank",
+    domains: ["hdfcbank.com", "hdfc.bank.in", "hdfcbank.net", "hdfc.com", "hdfcbk.io"],
+    aliases: ["HDFC"],
+  },
+  {
+    name: "ICICI Bank",
+    category: "bank",
+    domains: ["icicibank.com", "icici.bank.in", "icicidirect.com"],
+    aliases: ["ICICI"],
+  },
+  {
+    name: "Axis Bank",
+    category: "bank",
+    domains: ["axisbank.com", "axis.bank.in", "axisbank.co.in"],
+  },
+  {
+    name: "Kotak Mahindra Bank",
+    category: "bank",
+    domains: ["kotak.com", "kotak.bank.in"],
+    aliases: ["Kotak Bank"],
+  },
+  {
+    name: "Punjab National Bank",
+    category: "bank",
+    domains: ["pnbindia.in", "pnb.bank.in"],
+    aliases: ["PNB"],
+  },
+  { name: "Bank of Baroda", category: "bank", domains: ["bankofbaroda.in", "bankofbaroda.com"] },
+  { name: "Canara Bank", category: "bank", domains: ["canarabank.com"] },
+  {
+    name: "Paytm",
+    category: "payment",
+    domains: ["paytm.com", "paytm.me", "paytmbank.com", "paytmmoney.com"],
+  },
+  { name: "PhonePe", category: "payment", domains: ["phonepe.com", "phon.pe"] },
+  { name: "NPCI", category: "payment", domains: ["npci.org.in"] },
+  { name: "Flipkart", category: "shop", domains: ["flipkart.com", "fkrt.it"] },
+  { name: "Myntra", category: "shop", domains: ["myntra.com"] },
+  { name: "Airtel", category: "telecom", domains: ["airtel.in", "airtel.com"] },
+  { name: "Jio", category: "telecom", domains: ["jio.com"] },
+  { name: "IRCTC", category: "travel", domains: ["irctc.co.in", "irctc.com"] },
+];

@@ -1,0 +1,68 @@
+import type { Brand } from "./brand.js";
+
+export const SINGAPORE_BRANDS: Brand[] = [
+  { name: "Singapore Government", category: "government", domains: ["gov.sg"] },
+  { name: "Singpass", category: "government", domains: ["singpass.gov.sg", "go.gov.sg"] },
+  { name: "IRAS", category: "government", domains: ["iras.gov.sg", "go.gov.sg"] },
+  {
+    name: "CPF Board",
+    category: "government",
+    domains: ["cpf.gov.sg", "go.gov.sg"],
+    aliases: ["CPF"],
+  },
+  {
+    name: "Land Transport Authority",
+    category: "toll",
+    domains: ["lta.gov.sg", "onemotoring.com.sg", "go.gov.sg"],
+    aliases: ["LTA", "OneMotoring"],
+  },
+  { name: "SingPost", category: "courier", domains: ["singpost.com"], aliases: ["Singapore Post"] },
+  { name: "Ninja Van", category: "courier", domains: ["ninjavan.co"] },
+  { name: "DBS", category: "bank", domains: ["dbs.com.sg", "dbs.com"], aliases: ["DBS Bank"] },
+  { name: "POSB", category: "bank", domains: ["posb.com.sg", "dbs.com.sg", "dbs.com"] },
+  { name: "OCBC", category: "bank", domains: ["ocbc.com"] },
+  { name: "UOB", category: "bank", domains: ["uob.com.sg", "uobgroup.com"] },
+  { name: "Singtel", category: "telecom", domains: ["singtel.com"] },
+  { name: "StarHub", category: "telecom", domains: ["starhub.com"] },
+  {
+    name: "Shopee",
+    category: "shop",
+    domains: [
+      "shopee.sg",
+      "shopee.com",
+      "shopee.ph",
+      "shopee.com.my",
+      "shopee.co.id",
+      "shopee.co.th",
+      "shopee.vn",
+      "shopee.tw",
+      "shopee.com.br",
+      "shp.ee",
+    ],
+  },
+  {
+    name: "Lazada",
+    category: "shop",
+    domains: [
+      "lazada.sg",
+      "lazada.com",
+      "lazada.com.ph",
+      "lazada.com.my",
+      "lazada.co.id",
+      "lazada.co.th",
+      "lazada.vn",
+    ],
+  },
+  {
+    name: "Carousell",
+    category: "shop",
+    domains: [
+      "carousell.sg",
+      "carousell.com",
+      "carousell.ph",
+      "carousell.com.my",
+      "carousell.com.hk",
+    ],
+  },
+  { name: "Singapore Airlines", category: "travel", domains: ["singaporeair.com"] },
+];
