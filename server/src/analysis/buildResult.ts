@@ -1,0 +1,60 @@
+import { MAX_LIST_ITEM_COUNT, type AnalysisResult, type Verdict } from "@scamlight/contract";
+
+import type { AnalysisItem, Assessment } from "./analysisItem";
+import { buildRuleBasedResult } from "./explanation/buildRuleBasedResult";
+import { buildEmergencyStep } from "./explanation/emergencyStep";
+import { removeUnsafeText } from "./model/guards/removeUnsafeText";
+import type { ModelOutput } from "./model/modelOutput";
+import type { SignalReport } from "./signalReport";
+
+const MIN_LEGIT_CONFIDENCE = 60;
+const VERDICT_SEVERITY: Record<Verdict, number> = { legit: 0, suspicious: 1, scam: 2 };
+
+/** Combines the model's output with report. The item's author may have influenced that output. */
+export function buildResult(
+  item: AnalysisItem,
+  report: SignalReport,
+  output: ModelOutput,
+): AnalysisResult {
+  const verdict = selectVerdict(output, report.minimumVerdict);
+  const ruleBasedAssessment = buildRuleBasedResult(item, report, verdict);
+
+  // The model's text argues for its own verdict, so none of it fits a changed verdict.
+  const assessment =
+    verdict === output.verdict
+      ? fillEmptyFields(removeUnsafeText(output), ruleBasedAssessment)
+      : ruleBasedAssessment;
+
+  const isEmergency = report.isEmergency || output.isEmergency;
+  const emergencySteps = isEmergency ? [buildEmergencyStep(item.locale)] : [];
+  const nextSteps = [...new Set([...emergencySteps, ...assessment.nextSteps])];
+
+  return {
+    verdict,
+    confidence: assessment.confidence,
+    explanation: assessment.explanation,
+    redFlags: assessment.redFlags.slice(0, MAX_LIST_ITEM_COUNT),
+    nextSteps: nextSteps.slice(0, MAX_LIST_ITEM_COUNT),
+    scamType: verdict === "legit" ? null : assessment.scamType,
+    isEmergency,
+    highlightRanges: verdict === "legit" ? [] : report.highlightRanges,
+    links: report.links.map(({ summary }) => summary),
+    channel: report.channel,
+  };
+}
+
+function selectVerdict(output: ModelOutput, minimumVerdict: Verdict): Verdict {
+  const isUncertain = !output.isReadable || output.confidence < MIN_LEGIT_CONFIDENCE;
+  const verdict = output.verdict === "legit" && isUncertain ? "suspicious" : output.verdict;
+  return VERDICT_SEVERITY[verdict] >= VERDICT_SEVERITY[minimumVerdict] ? verdict : minimumVerdict;
+}
+
+function fillEmptyFields(assessment: Assessment, defaults: Assessment): Assessment {
+  const { explanation, redFlags, nextSteps } = assessment;
+  return {
+    ...assessment,
+    explanation: explanation === "" ? defaults.explanation : explanation,
+    redFlags: redFlags.length === 0 ? defaults.redFlags : redFlags,
+    nextSteps: nextSteps.length === 0 ? defaults.nextSteps : nextSteps,
+  };
+}
