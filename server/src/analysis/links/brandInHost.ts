@@ -1,0 +1,143 @@
+import { HIGH_ABUSE_SUFFIXES } from "../../data/links/suffixes.js";
+import { VENDOR_DOMAINS } from "../../data/links/userContentHosts.js";
+import { findBrandMentions, type BrandMention } from "./brandMentions.js";
+import { findBrandTypos } from "./brandTypos.js";
+import { splitIntoWords } from "./dictionary.js";
+import type { LinkParts } from "./linkParts.js";
+import type { LinkSignal, SignalStrength } from "./linkSignal.js";
+import { hasStrongLure, isGenericWord, isLureWord } from "./lureWords.js";
+import { isAscii } from "./skeleton.js";
+
+/** A mention's points are those of its name plus those of its context. */
+const CONCLUSIVE_POINTS = 4;
+const WARNING_POINTS = 2;
+
+const COPIED_SUFFIX = /^[.-](?:com|gov|co[.-](?:uk|nz|in))(?:[.-]|$)/;
+
+/** Reports how a host that no listed brand owns uses, disguises or misspells a brand's name. */
+export function detectBrandInHost(link: LinkParts): LinkSignal[] {
+  const [best] = [...findBrandMentions(link.chosenText), ...findBrandTypos(link.chosenText)]
+    .map((mention) => ({ mention, points: scoreName(mention) + scoreContext(mention, link) }))
+    .sort(
+      (a, b) =>
+        b.points - a.points || b.mention.keyword.text.length - a.mention.keyword.text.length,
+    );
+  if (best === undefined || best.points < WARNING_POINTS) {
+    return [];
+  }
+
+  const strength = best.points >= CONCLUSIVE_POINTS ? "conclusive" : "warning";
+  return [
+    describeSpelling(best.mention, link, strength),
+    describePosition(best.mention, link, strength),
+  ].filter((signal) => signal !== null);
+}
+
+/** Rates from 0 to 4 how surely the mention means the brand rather than something else. */
+function scoreName({ keyword, substitutions, typoRange }: BrandMention): number {
+  const { length } = keyword.text;
+  if (typoRange !== null) {
+    return length >= 8 ? 3 : length >= 6 ? 2 : 0;
+  }
+  if (substitutions.length === 0) {
+    return keyword.isDistinctive ? 2 : 0;
+  }
+
+  // Short names with digits, such as "a1b", are common. Accents in them are too.
+  const hasOtherAlphabet = substitutions.some(
+    ({ found }) => !isAscii(found.normalize("NFD").charAt(0)),
+  );
+  if (length >= 5 || hasOtherAlphabet) {
+    return 4;
+  }
+  return length === 4 ? 2 : 1;
+}
+
+/** Rates how much the rest of the host looks like an attempt to pass for the brand. */
+function scoreContext(mention: BrandMention, link: LinkParts): number {
+  const { chosenText, suffix, isSharedHost } = link;
+  const textAfter = chosenText.slice(mention.range.end);
+  // A site's own subdomains, as in "login.name.com", say nothing about its name.
+  const contextStart = isInSubdomain(mention, link) ? 0 : getNameStart(link);
+  const words = splitIntoWords(
+    `${chosenText.slice(contextStart, mention.range.start)} ${textAfter}`,
+  );
+  const isCheapAddress = isSharedHost || HIGH_ABUSE_SUFFIXES.has(suffix);
+
+  if (isSpelledExactly(mention) && !isCheapAddress && isLikelyOwnSite(mention, link)) {
+    return -WARNING_POINTS;
+  }
+
+  const copiedSuffixPoints = COPIED_SUFFIX.test(textAfter) ? 3 : 0;
+  return copiedSuffixPoints + scoreWords(words) + (isCheapAddress ? 1 : 0);
+}
+
+function scoreWords(words: string[]): number {
+  const lureCount = words.filter(isLureWord).length;
+  if (hasStrongLure(words)) {
+    return lureCount >= 2 ? 4 : 2;
+  }
+  return lureCount >= 2 || (lureCount === 1 && words.every(isGenericWord)) ? 2 : lureCount;
+}
+
+/** The directory cannot list every country site of a brand, nor its pages at every vendor. */
+function isLikelyOwnSite(mention: BrandMention, link: LinkParts): boolean {
+  const isCountrySite =
+    link.siteName === mention.keyword.text && /(?:^|\.)[a-z]{2}$/.test(link.suffix);
+  const isVendorPage =
+    VENDOR_DOMAINS.has(link.domain ?? "") && link.chosenText.startsWith(`${mention.keyword.text}.`);
+  return isCountrySite || isVendorPage;
+}
+
+function getNameStart({ chosenText, siteName }: LinkParts): number {
+  return chosenText.length - siteName.length;
+}
+
+function isInSubdomain({ range }: BrandMention, link: LinkParts): boolean {
+  return range.start < getNameStart(link);
+}
+
+function isSpelledExactly({ substitutions, typoRange }: BrandMention): boolean {
+  return substitutions.length === 0 && typoRange === null;
+}
+
+function describeSpelling(
+  { keyword: { brand }, range, substitutions, typoRange }: BrandMention,
+  { chosenText }: LinkParts,
+  strength: SignalStrength,
+): LinkSignal | null {
+  if (typoRange !== null) {
+    const spelling = chosenText.slice(range.start, range.end);
+    return { type: "misspelledBrand", spelling, brand, strength, ranges: [typoRange] };
+  }
+
+  const ranges = substitutions.map((substitution) => substitution.range);
+  return ranges.length === 0
+    ? null
+    : { type: "lookalikeCharacters", substitutions, brand, strength, ranges };
+}
+
+function describePosition(
+  mention: BrandMention,
+  link: LinkParts,
+  strength: SignalStrength,
+): LinkSignal | null {
+  const { keyword, range } = mention;
+  // Where single characters are wrong, only those are marked.
+  const evidence = {
+    brand: keyword.brand,
+    strength,
+    ranges: isSpelledExactly(mention) ? [range] : [],
+  };
+
+  if (link.isSharedHost) {
+    return { type: "brandOnSharedHost", ...evidence };
+  }
+  if (isInSubdomain(mention, link)) {
+    return { type: "brandInSubdomain", ...evidence };
+  }
+  if (range.end - range.start < link.siteName.length) {
+    return { type: "brandWithWords", ...evidence };
+  }
+  return isSpelledExactly(mention) ? { type: "brandWithOtherSuffix", ...evidence } : null;
+}

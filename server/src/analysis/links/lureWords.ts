@@ -1,0 +1,35 @@
+import { FILLER_WORDS, STRONG_LURE_WORDS, WEAK_LURE_WORDS } from "../../data/links/lureWords.js";
+import { HIGH_ABUSE_SUFFIXES } from "../../data/links/suffixes.js";
+import { splitIntoWords } from "./dictionary.js";
+import type { LinkParts } from "./linkParts.js";
+import type { LinkSignal } from "./linkSignal.js";
+
+export function isLureWord(word: string): boolean {
+  return STRONG_LURE_WORDS.has(word) || WEAK_LURE_WORDS.has(word);
+}
+
+/** Returns whether word says nothing about who owns a site. */
+export function isGenericWord(word: string): boolean {
+  return isLureWord(word) || FILLER_WORDS.has(word);
+}
+
+export function hasStrongLure(words: string[]): boolean {
+  return words.some((word) => STRONG_LURE_WORDS.has(word));
+}
+
+/**
+ * Reports a site name that is built from lure words, such as "parcel-redelivery-fee".
+ * Subdomains are ignored, because "secure.login" is normal there.
+ */
+export function detectLureWords({ siteName, suffix, isSharedHost }: LinkParts): LinkSignal | null {
+  const nameWords = splitIntoWords(siteName);
+  const words = [...new Set(nameWords.filter(isLureWord))];
+  if (!hasStrongLure(words)) {
+    return null;
+  }
+
+  // Honest firms have names such as "securepay" too, so two lure words need a second sign.
+  const hasSecondSign = siteName.includes("-") || isSharedHost || HIGH_ABUSE_SUFFIXES.has(suffix);
+  const isWarning = words.length >= (hasSecondSign ? 2 : 3);
+  return { type: "lureWords", words, strength: isWarning ? "warning" : "hint" };
+}

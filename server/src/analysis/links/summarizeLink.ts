@@ -1,0 +1,48 @@
+import type { LinkSummary } from "@scamlight/contract";
+
+import { getHostKind } from "./detectLinkSignals.js";
+import type { LinkParts } from "./linkParts.js";
+import type { LinkSignal } from "./linkSignal.js";
+
+const IMITATION_TYPES: LinkSignal["type"][] = ["lookalikeCharacters", "governmentImitation"];
+
+/** Builds what the app shows about link. signals must be sorted, strongest first. */
+export function summarizeLink(
+  link: LinkParts,
+  signals: LinkSignal[],
+  source: LinkSummary["source"],
+): LinkSummary {
+  const flaggedSignals = signals.filter(({ strength }) => strength !== "hint");
+  const status = getStatus(link, flaggedSignals, source);
+  const imitatedBrand = flaggedSignals.find((signal) => signal.brand !== undefined)?.brand ?? null;
+  const brand = status === "official" ? link.owner : imitatedBrand;
+
+  return {
+    domain: link.domain,
+    displayHost: link.displayHost,
+    deceptiveRanges: flaggedSignals.find(({ ranges = [] }) => ranges.length > 0)?.ranges ?? [],
+    status,
+    brand: brand === null ? null : { name: brand.name, domain: brand.domains[0] },
+    source,
+  };
+}
+
+function getStatus(
+  link: LinkParts,
+  flaggedSignals: LinkSignal[],
+  source: LinkSummary["source"],
+): LinkSummary["status"] {
+  if (flaggedSignals.some(({ type }) => type === "shortener")) {
+    return "shortened";
+  }
+  if (
+    flaggedSignals.some(({ type, brand }) => brand !== undefined || IMITATION_TYPES.includes(type))
+  ) {
+    return "lookalike";
+  }
+  if (flaggedSignals.length > 0) {
+    return "risky";
+  }
+  // Text recognition reads "paypa1" as "paypal", so a recognised address proves nothing.
+  return getHostKind(link) === "official" && source !== "recognized_text" ? "official" : "unknown";
+}
