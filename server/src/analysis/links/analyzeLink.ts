@@ -1,11 +1,11 @@
 import type { LinkSummary, Verdict } from "@scamlight/contract";
 
-import { detectLinkSignals, getHostKind } from "./detectLinkSignals.js";
-import { splitLink, type LinkParts } from "./linkParts.js";
-import type { LinkReport, LinkSignal, SignalStrength } from "./linkSignal.js";
-import { discountRecognitionErrors } from "./recognitionErrors.js";
-import { summarizeLink } from "./summarizeLink.js";
-import { listQueryLinks, unwrapLink } from "./unwrapLink.js";
+import { detectLinkSignals, getHostKind } from "./detectLinkSignals";
+import { splitLink, type LinkParts } from "./linkParts";
+import type { LinkReport, LinkSignal, SignalStrength } from "./linkSignal";
+import { discountRecognitionErrors } from "./recognitionErrors";
+import { summarizeLink } from "./summarizeLink";
+import { listQueryLinks, unwrapLink } from "./unwrapLink";
 
 const STRENGTH_ORDER: SignalStrength[] = ["conclusive", "warning", "hint"];
 const VERDICTS: Record<SignalStrength, Verdict> = {

@@ -1,12 +1,12 @@
-import { HIGH_ABUSE_SUFFIXES } from "../../data/links/suffixes.js";
-import { VENDOR_DOMAINS } from "../../data/links/userContentHosts.js";
-import { findBrandMentions, type BrandMention } from "./brandMentions.js";
-import { findBrandTypos } from "./brandTypos.js";
-import { splitIntoWords } from "./dictionary.js";
-import type { LinkParts } from "./linkParts.js";
-import type { LinkSignal, SignalStrength } from "./linkSignal.js";
-import { hasStrongLure, isGenericWord, isLureWord } from "./lureWords.js";
-import { isAscii } from "./skeleton.js";
+import { HIGH_ABUSE_SUFFIXES } from "../../data/links/suffixes";
+import { VENDOR_DOMAINS } from "../../data/links/userContentHosts";
+import { findBrandMentions, type BrandMention } from "./brandMentions";
+import { findBrandTypos } from "./brandTypos";
+import { splitIntoWords } from "./dictionary";
+import type { LinkParts } from "./linkParts";
+import type { LinkSignal, SignalStrength } from "./linkSignal";
+import { hasStrongLure, isGenericWord, isLureWord } from "./lureWords";
+import { isAscii } from "./skeleton";
 
 /** A mention's points are those of its name plus those of its context. */
 const CONCLUSIVE_POINTS = 4;

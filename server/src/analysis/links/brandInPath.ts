@@ -1,9 +1,9 @@
-import { findBrandMentions } from "./brandMentions.js";
-import { splitIntoWords } from "./dictionary.js";
-import type { LinkParts } from "./linkParts.js";
-import type { LinkSignal } from "./linkSignal.js";
-import { hasStrongLure, isGenericWord, isLureWord } from "./lureWords.js";
-import { getUserContentKind } from "./userContent.js";
+import { findBrandMentions } from "./brandMentions";
+import { splitIntoWords } from "./dictionary";
+import type { LinkParts } from "./linkParts";
+import type { LinkSignal } from "./linkSignal";
+import { hasStrongLure, isGenericWord, isLureWord } from "./lureWords";
+import { getUserContentKind } from "./userContent";
 
 const MAX_SEGMENT_COUNT = 10;
 /** Longer segments are article titles or random ids. */

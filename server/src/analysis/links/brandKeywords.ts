@@ -1,8 +1,8 @@
 import { getDomainWithoutSuffix } from "tldts";
 
-import { BRANDS, type Brand } from "../../data/brands/index.js";
-import { isDictionaryWord } from "./dictionary.js";
-import { createSkeleton } from "./skeleton.js";
+import { BRANDS, type Brand } from "../../data/brands";
+import { isDictionaryWord } from "./dictionary";
+import { createSkeleton } from "./skeleton";
 
 /** A brand's name as it is written in a web address, such as "wellsfargo". */
 export type BrandKeyword = {

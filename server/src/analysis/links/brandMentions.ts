@@ -1,10 +1,10 @@
 import type { TextRange } from "@scamlight/contract";
 
-import { indexKeywords, MIN_KEYWORD_LENGTH, type BrandKeyword } from "./brandKeywords.js";
-import { isDictionaryWord, splitIntoWords } from "./dictionary.js";
-import type { Substitution } from "./linkSignal.js";
-import { isGenericWord } from "./lureWords.js";
-import { createSkeleton, getSourceRange, listSubstitutions } from "./skeleton.js";
+import { indexKeywords, MIN_KEYWORD_LENGTH, type BrandKeyword } from "./brandKeywords";
+import { isDictionaryWord, splitIntoWords } from "./dictionary";
+import type { Substitution } from "./linkSignal";
+import { isGenericWord } from "./lureWords";
+import { createSkeleton, getSourceRange, listSubstitutions } from "./skeleton";
 
 /** A place where text spells, disguises or misspells a brand's name. */
 export type BrandMention = {

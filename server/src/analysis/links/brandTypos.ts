@@ -1,10 +1,10 @@
 import type { TextRange } from "@scamlight/contract";
 import getEditDistance from "damerau-levenshtein";
 
-import { indexKeywords, type BrandKeyword } from "./brandKeywords.js";
-import type { BrandMention } from "./brandMentions.js";
-import { isCommonWord, isDictionaryWord, splitIntoWords } from "./dictionary.js";
-import { isLureWord } from "./lureWords.js";
+import { indexKeywords, type BrandKeyword } from "./brandKeywords";
+import type { BrandMention } from "./brandMentions";
+import { isCommonWord, isDictionaryWord, splitIntoWords } from "./dictionary";
+import { isLureWord } from "./lureWords";
 
 /** Nearly every shorter name is one edit from an unrelated one. */
 const MIN_TYPO_KEYWORD_LENGTH = 5;

@@ -1,8 +1,8 @@
 import type { LinkSummary } from "@scamlight/contract";
 
-import type { UserContentKind } from "../../data/links/userContentHosts.js";
-import type { LinkReport, LinkSignal, Substitution } from "./linkSignal.js";
-import { isAscii } from "./skeleton.js";
+import type { UserContentKind } from "../../data/links/userContentHosts";
+import type { LinkReport, LinkSignal, Substitution } from "./linkSignal";
+import { isAscii } from "./skeleton";
 
 const MAX_QUOTE_LENGTH = 60;
 

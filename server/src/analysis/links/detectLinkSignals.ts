@@ -1,9 +1,9 @@
-import { detectBrandInHost } from "./brandInHost.js";
-import { detectBrandInPath } from "./brandInPath.js";
-import { detectDigitsInWord, detectMixedAlphabets } from "./disguisedWords.js";
-import { detectFalseSuffix, detectGovernmentImitation } from "./imitatedSuffixes.js";
-import type { LinkParts } from "./linkParts.js";
-import type { LinkSignal } from "./linkSignal.js";
+import { detectBrandInHost } from "./brandInHost";
+import { detectBrandInPath } from "./brandInPath";
+import { detectDigitsInWord, detectMixedAlphabets } from "./disguisedWords";
+import { detectFalseSuffix, detectGovernmentImitation } from "./imitatedSuffixes";
+import type { LinkParts } from "./linkParts";
+import type { LinkSignal } from "./linkSignal";
 import {
   detectHighAbuseSuffix,
   detectIpHost,
@@ -13,9 +13,9 @@ import {
   detectSystemDirectory,
   detectUnusualPort,
   detectUrlUserinfo,
-} from "./linkStructure.js";
-import { detectLureWords } from "./lureWords.js";
-import { detectUserContent, getUserContentKind } from "./userContent.js";
+} from "./linkStructure";
+import { detectLureWords } from "./lureWords";
+import { detectUserContent, getUserContentKind } from "./userContent";
 
 /** "platform" is a known service that carries other people's content or forwards to it. */
 type HostKind = "official" | "platform" | "unlisted";

@@ -1,8 +1,8 @@
-import { isCommonWord, isDictionaryWord, splitIntoWords } from "./dictionary.js";
-import type { LinkParts } from "./linkParts.js";
-import type { LinkSignal, SignalStrength, Substitution } from "./linkSignal.js";
-import { isLureWord } from "./lureWords.js";
-import { convertToLatin, isAscii } from "./skeleton.js";
+import { isCommonWord, isDictionaryWord, splitIntoWords } from "./dictionary";
+import type { LinkParts } from "./linkParts";
+import type { LinkSignal, SignalStrength, Substitution } from "./linkSignal";
+import { isLureWord } from "./lureWords";
+import { convertToLatin, isAscii } from "./skeleton";
 
 const MIN_DISGUISED_WORD_LENGTH = 5;
 /** Tokens with more digits are ids, in which any short word turns up by chance. */

@@ -1,9 +1,9 @@
 import { MAX_LIST_ITEM_COUNT } from "@scamlight/contract";
 
-import type { Brand, BrandCategory } from "../../data/brands/index.js";
-import type { Assessment } from "../analysisItem.js";
-import { describeLinkSignals, USER_CONTENT_CAUTIONS } from "./describeLinkSignals.js";
-import type { LinkReport } from "./linkSignal.js";
+import type { Brand, BrandCategory } from "../../data/brands";
+import type { Assessment } from "../analysisItem";
+import { describeLinkSignals, USER_CONTENT_CAUTIONS } from "./describeLinkSignals";
+import type { LinkReport } from "./linkSignal";
 
 const PAGE_NOT_SEEN = "We did not see the page itself.";
 

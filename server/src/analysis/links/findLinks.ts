@@ -1,8 +1,8 @@
 import { trimTrailingPunctuation, type TextRange } from "@scamlight/contract";
 
-import { isCommonWord } from "./dictionary.js";
-import { parseLink } from "./parseLink.js";
-import { restoreLinkText } from "./restoreLinkText.js";
+import { isCommonWord } from "./dictionary";
+import { parseLink } from "./parseLink";
+import { restoreLinkText } from "./restoreLinkText";
 
 type FoundLink = { url: URL; range: TextRange };
 type Token = { text: string; start: number };

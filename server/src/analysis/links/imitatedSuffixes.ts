@@ -1,8 +1,8 @@
-import { HIGH_ABUSE_SUFFIXES } from "../../data/links/suffixes.js";
-import { splitIntoWords } from "./dictionary.js";
-import type { LinkParts } from "./linkParts.js";
-import type { LinkSignal } from "./linkSignal.js";
-import { hasStrongLure, isLureWord } from "./lureWords.js";
+import { HIGH_ABUSE_SUFFIXES } from "../../data/links/suffixes";
+import { splitIntoWords } from "./dictionary";
+import type { LinkParts } from "./linkParts";
+import type { LinkSignal } from "./linkSignal";
+import { hasStrongLure, isLureWord } from "./lureWords";
 
 const GOVERNMENT_WORDS = ["gov", "govt", "gouv", "gob"];
 /** A government word as a separate part of the host, with or without a country code. */

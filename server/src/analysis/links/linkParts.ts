@@ -2,10 +2,10 @@ import { unescape as decodePercentEscapes } from "node:querystring";
 import { domainToUnicode } from "node:url";
 import { parse } from "tldts";
 
-import { findBrandByHostname, type Brand } from "../../data/brands/index.js";
-import { listParentDomains } from "../../data/links/parentDomains.js";
-import { GOVERNMENT_DOMAINS } from "../../data/links/suffixes.js";
-import { UNLISTED_HOSTING_DOMAINS } from "../../data/links/userContentHosts.js";
+import { findBrandByHostname, type Brand } from "../../data/brands";
+import { listParentDomains } from "../../data/links/parentDomains";
+import { GOVERNMENT_DOMAINS } from "../../data/links/suffixes";
+import { UNLISTED_HOSTING_DOMAINS } from "../../data/links/userContentHosts";
 
 /** The examples are for https://www.shop.co.uk/A%20B?c */
 export type LinkParts = {

@@ -1,7 +1,7 @@
 import type { LinkSummary, TextRange, Verdict } from "@scamlight/contract";
 
-import type { Brand } from "../../data/brands/index.js";
-import type { UserContentKind } from "../../data/links/userContentHosts.js";
+import type { Brand } from "../../data/brands";
+import type { UserContentKind } from "../../data/links/userContentHosts";
 
 /** found is written in place of expected. range is in the link's displayHost. */
 export type Substitution = { found: string; expected: string; range: TextRange };

@@ -1,12 +1,12 @@
 import { unescape as decodePercentEscapes } from "node:querystring";
 
-import { listParentDomains } from "../../data/links/parentDomains.js";
-import { SHORTENER_DOMAINS } from "../../data/links/shorteners.js";
-import { HIGH_ABUSE_SUFFIXES } from "../../data/links/suffixes.js";
-import { findBrandMentions } from "./brandMentions.js";
-import type { LinkParts } from "./linkParts.js";
-import type { LinkSignal } from "./linkSignal.js";
-import { getUserContentKind } from "./userContent.js";
+import { listParentDomains } from "../../data/links/parentDomains";
+import { SHORTENER_DOMAINS } from "../../data/links/shorteners";
+import { HIGH_ABUSE_SUFFIXES } from "../../data/links/suffixes";
+import { findBrandMentions } from "./brandMentions";
+import type { LinkParts } from "./linkParts";
+import type { LinkSignal } from "./linkSignal";
+import { getUserContentKind } from "./userContent";
 
 const MAX_VISIBLE_USERINFO_LENGTH = 100;
 const PROGRAM_FILE = /\.(?:apk|exe|scr|msi|bat|vbs|mobileconfig)$/i;

@@ -1,8 +1,8 @@
-import { FILLER_WORDS, STRONG_LURE_WORDS, WEAK_LURE_WORDS } from "../../data/links/lureWords.js";
-import { HIGH_ABUSE_SUFFIXES } from "../../data/links/suffixes.js";
-import { splitIntoWords } from "./dictionary.js";
-import type { LinkParts } from "./linkParts.js";
-import type { LinkSignal } from "./linkSignal.js";
+import { FILLER_WORDS, STRONG_LURE_WORDS, WEAK_LURE_WORDS } from "../../data/links/lureWords";
+import { HIGH_ABUSE_SUFFIXES } from "../../data/links/suffixes";
+import { splitIntoWords } from "./dictionary";
+import type { LinkParts } from "./linkParts";
+import type { LinkSignal } from "./linkSignal";
 
 export function isLureWord(word: string): boolean {
   return STRONG_LURE_WORDS.has(word) || WEAK_LURE_WORDS.has(word);

@@ -1,9 +1,9 @@
 import getEditDistance from "damerau-levenshtein";
 
-import { BRANDS } from "../../data/brands/index.js";
-import type { LinkParts } from "./linkParts.js";
-import type { LinkSignal } from "./linkSignal.js";
-import { createSkeleton } from "./skeleton.js";
+import { BRANDS } from "../../data/brands";
+import type { LinkParts } from "./linkParts";
+import type { LinkSignal } from "./linkSignal";
+import { createSkeleton } from "./skeleton";
 
 const OFFICIAL_SKELETONS = BRANDS.flatMap(({ domains }) =>
   domains.filter((domain) => domain.includes(".")).map((domain) => createSkeleton(domain).text),

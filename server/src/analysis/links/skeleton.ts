@@ -1,7 +1,7 @@
 import type { TextRange } from "@scamlight/contract";
 import unhomoglyph from "unhomoglyph";
 
-import type { Substitution } from "./linkSignal.js";
+import type { Substitution } from "./linkSignal";
 
 /** Texts that look alike have equal skeletons. sourceRanges[i] is the character behind text[i]. */
 export type Skeleton = { source: string; text: string; sourceRanges: TextRange[] };

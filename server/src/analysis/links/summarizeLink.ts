@@ -1,8 +1,8 @@
 import type { LinkSummary } from "@scamlight/contract";
 
-import { getHostKind } from "./detectLinkSignals.js";
-import type { LinkParts } from "./linkParts.js";
-import type { LinkSignal } from "./linkSignal.js";
+import { getHostKind } from "./detectLinkSignals";
+import type { LinkParts } from "./linkParts";
+import type { LinkSignal } from "./linkSignal";
 
 const IMITATION_TYPES: LinkSignal["type"][] = ["lookalikeCharacters", "governmentImitation"];
 

@@ -1,7 +1,7 @@
 import { unescape as decodePercentEscapes } from "node:querystring";
 
-import { findBrandByHostname } from "../../data/brands/index.js";
-import { parseLink } from "./parseLink.js";
+import { findBrandByHostname } from "../../data/brands";
+import { parseLink } from "./parseLink";
 
 const MAX_WRAPPER_DEPTH = 10;
 

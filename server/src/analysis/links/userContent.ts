@@ -1,11 +1,11 @@
-import { listParentDomains } from "../../data/links/parentDomains.js";
+import { listParentDomains } from "../../data/links/parentDomains";
 import {
   PLATFORM_PAGE,
   USER_CONTENT_LOCATIONS,
   type UserContentKind,
-} from "../../data/links/userContentHosts.js";
-import type { LinkParts } from "./linkParts.js";
-import type { LinkSignal } from "./linkSignal.js";
+} from "../../data/links/userContentHosts";
+import type { LinkParts } from "./linkParts";
+import type { LinkSignal } from "./linkSignal";
 
 /** Kinds whose purpose is to send details, messages or money to someone whom the link does not name. */
 const SOLICITING_KINDS: UserContentKind[] = ["form", "chat", "payment"];

@@ -1,4 +1,4 @@
-import type { Brand } from "./brand.js";
+import type { Brand } from "./brand";
 
 export const AUSTRALIA_BRANDS: Brand[] = [
   { name: "myGov", category: "government", domains: ["my.gov.au", "mygov.in"] },

@@ -1,19 +1,19 @@
-import { listParentDomains } from "../links/parentDomains.js";
-import type { Brand } from "./brand.js";
-import { AUSTRALIA_BRANDS } from "./australia.js";
-import { CANADA_BRANDS } from "./canada.js";
-import { COMMERCE_BRANDS } from "./commerce.js";
-import { FINANCE_BRANDS } from "./finance.js";
-import { INDIA_BRANDS } from "./india.js";
-import { IRELAND_BRANDS } from "./ireland.js";
-import { NEW_ZEALAND_BRANDS } from "./newZealand.js";
-import { SINGAPORE_BRANDS } from "./singapore.js";
-import { TECHNOLOGY_BRANDS } from "./technology.js";
-import { UNITED_KINGDOM_BRANDS } from "./unitedKingdom.js";
-import { UNITED_STATES_BRANDS } from "./unitedStates.js";
-import { UNITED_STATES_FINANCE_BRANDS } from "./unitedStatesFinance.js";
+import { listParentDomains } from "../links/parentDomains";
+import type { Brand } from "./brand";
+import { AUSTRALIA_BRANDS } from "./australia";
+import { CANADA_BRANDS } from "./canada";
+import { COMMERCE_BRANDS } from "./commerce";
+import { FINANCE_BRANDS } from "./finance";
+import { INDIA_BRANDS } from "./india";
+import { IRELAND_BRANDS } from "./ireland";
+import { NEW_ZEALAND_BRANDS } from "./newZealand";
+import { SINGAPORE_BRANDS } from "./singapore";
+import { TECHNOLOGY_BRANDS } from "./technology";
+import { UNITED_KINGDOM_BRANDS } from "./unitedKingdom";
+import { UNITED_STATES_BRANDS } from "./unitedStates";
+import { UNITED_STATES_FINANCE_BRANDS } from "./unitedStatesFinance";
 
-export type { Brand, BrandCategory } from "./brand.js";
+export type { Brand, BrandCategory } from "./brand";
 
 export const BRANDS: Brand[] = [
   ...TECHNOLOGY_BRANDS,

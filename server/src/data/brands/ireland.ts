@@ -1,4 +1,4 @@
-import type { Brand } from "./brand.js";
+import type { Brand } from "./brand";
 
 export const IRELAND_BRANDS: Brand[] = [
   { name: "An Post", category: "courier", domains: ["anpost.com", "anpost.ie"] },

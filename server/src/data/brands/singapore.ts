@@ -1,4 +1,4 @@
-import type { Brand } from "./brand.js";
+import type { Brand } from "./brand";
 
 export const SINGAPORE_BRANDS: Brand[] = [
   { name: "Singapore Government", category: "government", domains: ["gov.sg"] },

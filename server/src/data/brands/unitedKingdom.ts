@@ -1,4 +1,4 @@
-import type { Brand } from "./brand.js";
+import type { Brand } from "./brand";
 
 export const UNITED_KINGDOM_BRANDS: Brand[] = [
   { name: "GOV.UK", category: "government", domains: ["gov.uk"] },

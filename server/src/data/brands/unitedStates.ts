@@ -1,4 +1,4 @@
-import type { Brand } from "./brand.js";
+import type { Brand } from "./brand";
 
 export const UNITED_STATES_BRANDS: Brand[] = [
   {
