@@ -27,7 +27,7 @@ export type StorePurchaseResult =
 export type StoreClient = {
   billingProvider: BillingProvider;
   getOffers(productIds: string[]): Promise<StoreOffer[]>;
-  /** Presents the store's payment sheet. */
+  /** Presents the payment sheet. offerToken must come from the latest `getOffers` call. */
   purchase(productId: string, offerToken: string): Promise<StorePurchaseResult>;
   /** Returns the subscriptions that the store account currently owns. */
   getCurrentPurchases(): Promise<StorePurchase[]>;
