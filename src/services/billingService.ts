@@ -27,7 +27,7 @@ export type PurchaseOutcome =
 export type BillingService = {
   /** Rejects if the store is unavailable or lists no plan. */
   getPlans(): Promise<PlanOffer[]>;
-  /** Never rejects. */
+  /** Never rejects. Fails without charging if withTrial is true but the store offers no trial. */
   purchase(plan: PaidPlan, options: { withTrial: boolean }): Promise<PurchaseOutcome>;
   /** Rejects if the store or the server is unreachable. It can prompt for sign-in. */
   restore(): Promise<Entitlement>;
@@ -48,11 +48,13 @@ export function createBillingService({
   storeClient,
   apiClient,
 }: BillingServiceDependencies): BillingService {
+  const submissionsByTransactionId = new Map<string, Promise<Entitlement | null>>();
+
   /**
    * Finishes the purchase only after the server has recorded it, so the store keeps delivering a
    * purchase that the server missed. Returns null if the server rejects the receipt.
    */
-  async function submitPurchase(purchase: StorePurchase): Promise<Entitlement | null> {
+  async function recordPurchase(purchase: StorePurchase): Promise<Entitlement | null> {
     try {
       const entitlement = await apiClient.submitReceipt({
         billingProvider: storeClient.billingProvider,
@@ -66,6 +68,16 @@ export function createBillingService({
       }
       throw error;
     }
+  }
+
+  /** Closing the payment sheet resumes the app, so two callers can submit a purchase at once. */
+  function submitPurchase(purchase: StorePurchase): Promise<Entitlement | null> {
+    const { transactionId } = purchase;
+    const submission =
+      submissionsByTransactionId.get(transactionId) ??
+      recordPurchase(purchase).finally(() => submissionsByTransactionId.delete(transactionId));
+    submissionsByTransactionId.set(transactionId, submission);
+    return submission;
   }
 
   /** Returns the entitlement after the last accepted purchase, or null if none was accepted. */

@@ -41,23 +41,23 @@ export type StoreConfig = { apple: AppleConfig | null; google: GoogleConfig | nu
 /** A store with none of its variables set is null. Throws if a group is incomplete or invalid. */
 export function readStoreConfig(environment: NodeJS.ProcessEnv): StoreConfig {
   return {
-    apple: readVariableGroup(environment, "APP_STORE_", appleConfigSchema),
-    google: readVariableGroup(environment, "GOOGLE_PLAY_", googleConfigSchema),
+    apple: readVariableGroup(environment, appleConfigSchema),
+    google: readVariableGroup(environment, googleConfigSchema),
   };
 }
 
 function readVariableGroup<Config>(
   environment: NodeJS.ProcessEnv,
-  prefix: string,
-  schema: z.ZodType<Config>,
+  schema: z.ZodType<Config> & { in: z.ZodObject },
 ): Config | null {
-  if (!Object.entries(environment).some(([name, value]) => name.startsWith(prefix) && value)) {
+  if (Object.keys(schema.in.shape).every((name) => !environment[name])) {
     return null;
   }
 
   const result = schema.safeParse(environment);
   if (!result.success) {
-    throw new Error(`Invalid ${prefix}* environment variables:\n${z.prettifyError(result.error)}`);
+    const problems = result.error.issues.map(({ path, message }) => `${path.join()}: ${message}.`);
+    throw new Error(problems.join(" "));
   }
   return result.data;
 }

@@ -1,0 +1,45 @@
+import { once } from "node:events";
+import type { AddressInfo } from "node:net";
+
+import express, { type Router } from "express";
+import { afterAll, afterEach } from "vitest";
+
+export type LoopbackServer = {
+  /** Sends a request for https://host/path to /host/path on the loopback server. */
+  fetchUrl: typeof fetch;
+  /** Until the test ends, fails each request whose path contains pathFragment. */
+  failRequests(pathFragment: string, failure: number | "disconnect"): void;
+};
+
+/** Serves router until the last test of the file. Await it at the top level. */
+export async function startLoopbackServer(router: Router): Promise<LoopbackServer> {
+  const failures = new Map<string, number | "disconnect">();
+  const app = express();
+  app.use((request, response, next) => {
+    const failure = [...failures].find(([fragment]) => request.path.includes(fragment))?.[1];
+    if (failure === undefined) {
+      next();
+    } else if (failure === "disconnect") {
+      request.socket.destroy();
+    } else {
+      response.status(failure).json({});
+    }
+  });
+  app.use(router);
+
+  const server = app.listen(0, "127.0.0.1");
+  await once(server, "listening");
+  const { port } = server.address() as AddressInfo;
+  afterEach(() => failures.clear());
+  afterAll(() => server.close().closeAllConnections());
+
+  return {
+    fetchUrl(input, init) {
+      const { host, pathname } = new URL(String(input));
+      return fetch(`http://127.0.0.1:${port}/${host}${pathname}`, init);
+    },
+    failRequests(pathFragment, failure) {
+      failures.set(pathFragment, failure);
+    },
+  };
+}
