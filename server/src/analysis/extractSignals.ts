@@ -1,24 +1,63 @@
+import type { TextRange } from "@scamlight/contract";
+
+import { SIGNAL_RULES } from "../data/messages/signalRules";
+import { EMERGENCY_RULES } from "../data/messages/situationRules";
 import type { AnalysisItem } from "./analysisItem";
-import { analyzeLink } from "./links/analyzeLink";
-import { findLinks } from "./links/findLinks";
+import { listRedFlags } from "./explanation/listRedFlags";
+import type { LinkReport } from "./links/linkSignal";
+import { detectChannel } from "./messages/detectChannel";
+import { findItemLinks, type ItemLink } from "./messages/findItemLinks";
+import { findMessageSignals } from "./messages/findMessageSignals";
+import { getMostSevereVerdict, getRiskScore } from "./messages/riskThresholds";
+import { scoreSignals } from "./messages/scoreSignals";
 import type { SignalReport } from "./signalReport";
 
-export function extractSignals(item: AnalysisItem): SignalReport {
-  const source = item.image === null ? "text" : "recognized_text";
-  const matches = findLinks(item.text).map(({ url, range }) => ({
-    range,
-    report: analyzeLink(url, source),
-  }));
-  const links = matches.map(({ report }) => report).sort((a, b) => b.riskScore - a.riskScore);
-  const ranges = matches.filter(({ report }) => report.verdict !== "legit").map((m) => m.range);
+/** Keeps the first report for each host. */
+function getDistinctLinks(itemLinks: ItemLink[]): LinkReport[] {
+  const reportsByHost = new Map<string, LinkReport>();
+  for (const { report } of itemLinks) {
+    const { displayHost } = report.summary;
+    reportsByHost.set(displayHost, reportsByHost.get(displayHost) ?? report);
+  }
+  return [...reportsByHost.values()];
+}
 
-  return {
-    signals: ranges.map((range) => ({ type: "riskyLink", range })),
+function mergeRanges(ranges: TextRange[]): TextRange[] {
+  const mergedRanges: TextRange[] = [];
+  for (const { start, end } of ranges.toSorted((a, b) => a.start - b.start)) {
+    const previous = mergedRanges.at(-1);
+    if (previous !== undefined && start <= previous.end) {
+      previous.end = Math.max(previous.end, end);
+    } else {
+      mergedRanges.push({ start, end });
+    }
+  }
+  return mergedRanges;
+}
+
+/** Applies the link and wording rules to item. It uses no network, clock or random numbers. */
+export function extractSignals(item: AnalysisItem): SignalReport {
+  const itemLinks = findItemLinks(item);
+  const links = getDistinctLinks(itemLinks);
+  const { signals, sender } = findMessageSignals(item, itemLinks);
+  const foundTypes = [...new Set(signals.map(({ type }) => type))];
+  const { points, scriptName, warningTypes } = scoreSignals(foundTypes);
+  const channel = detectChannel(item, foundTypes);
+
+  const findings = {
+    signals: warningTypes.flatMap((type) => signals.find((signal) => signal.type === type) ?? []),
+    foundTypes,
+    scriptName,
+    senderName: sender?.name ?? null,
     links,
-    riskScore: links[0]?.riskScore ?? 0,
-    minimumVerdict: links[0]?.minimumVerdict ?? "legit",
-    isEmergency: false,
-    channel: item.inputType === "link" ? "link" : "message",
-    highlightRanges: ranges,
+    riskScore: channel === "link" ? (links[0]?.riskScore ?? 0) : getRiskScore(points),
+    minimumVerdict: getMostSevereVerdict([
+      ...links.map(({ minimumVerdict }) => minimumVerdict),
+      ...warningTypes.map((type) => SIGNAL_RULES[type].minimumVerdict),
+    ]),
+    isEmergency: foundTypes.some((type) => type in EMERGENCY_RULES),
+    channel,
   };
+  const flaggedRanges = listRedFlags(item, findings).flatMap(({ range }) => range ?? []);
+  return { ...findings, highlightRanges: mergeRanges(flaggedRanges) };
 }

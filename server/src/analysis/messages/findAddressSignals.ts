@@ -1,0 +1,72 @@
+import commonProviders from "email-providers/common.json" with { type: "json" };
+import { getCountryCallingCode, isSupportedCountry } from "libphonenumber-js";
+
+import type { Brand } from "../../data/brands/index";
+import type { SignalType } from "../../data/messages/signalRules";
+import type { AnalysisItem } from "../analysisItem";
+import type { Signal } from "../signalReport";
+import type { Entity } from "./findEntities";
+import { analyzeHost } from "./hostOwnership";
+
+/** The package also lists these, which give no mailboxes to the public. */
+const CORPORATE_DOMAINS = ["facebook.com", "alibaba.com", "example.com"];
+const FREE_EMAIL_DOMAINS = new Set(
+  commonProviders.filter((domain) => !CORPORATE_DOMAINS.includes(domain)),
+);
+
+/** Senders give their own address first, and this bounds the work for a long recipient list. */
+const MAX_EMAIL_ADDRESS_COUNT = 4;
+const RECIPIENT_LABEL =
+  /\b(?:^to|cc|dear|hi|hello|for|account|id|sent to|user)[:,]?\s[^\n]{0,2}$/im;
+const PAYMENT_QR_CODE =
+  /^(?:bitcoin|ethereum|litecoin|monero|tron|solana|upi|payto):|^000201|^BCD\s/i;
+
+function getEmailTypes(domain: string, sender: Brand | null): SignalType[] {
+  const mismatchTypes: SignalType[] = sender === null ? [] : ["senderEmailMismatch"];
+  if (FREE_EMAIL_DOMAINS.has(domain)) {
+    return sender?.domains[0] === domain ? [] : ["freeEmailAddress", ...mismatchTypes];
+  }
+
+  const status = analyzeHost(domain)?.summary.status;
+  if (status === "lookalike") {
+    return ["deceptiveEmailAddress"];
+  }
+  return status === undefined || status === "official" ? [] : mismatchTypes;
+}
+
+function findEmailSignals(text: string, entities: Entity[], sender: Brand | null): Signal[] {
+  return entities
+    .filter(({ placeholder }) => placeholder === "#email")
+    .slice(0, MAX_EMAIL_ADDRESS_COUNT)
+    .filter(({ start }) => !RECIPIENT_LABEL.test(text.slice(Math.max(0, start - 12), start)))
+    .flatMap(({ start, end }) => {
+      const address = text.slice(start, end).replace(/\s/g, "").toLowerCase();
+      const detail = address.slice(address.indexOf("@") + 1);
+      return getEmailTypes(detail, sender).map((type) => ({ type, range: { start, end }, detail }));
+    });
+}
+
+function findForeignNumbers({ text, locale }: AnalysisItem, entities: Entity[]): Signal[] {
+  return entities
+    .filter(({ placeholder, start }) => placeholder === "#phone" && text[start] === "+")
+    .filter(({ start, end }) => {
+      const region = new Intl.Locale(locale).region ?? "";
+      const digits = text.slice(start, end).replace(/\D/g, "");
+      return isSupportedCountry(region) && !digits.startsWith(getCountryCallingCode(region));
+    })
+    .map(({ start, end }) => ({ type: "foreignNumber", range: { start, end } }));
+}
+
+/** Returns what the email addresses, phone numbers and payment codes of item show about its sender. */
+export function findAddressSignals(
+  item: AnalysisItem,
+  entities: Entity[],
+  sender: Brand | null,
+): Signal[] {
+  const hasPaymentCode = item.qrCodeContents.some((content) => PAYMENT_QR_CODE.test(content));
+  return [
+    ...findEmailSignals(item.text, entities, sender),
+    ...findForeignNumbers(item, entities),
+    ...(hasPaymentCode ? [{ type: "paymentQrCode" as const, range: null }] : []),
+  ];
+}

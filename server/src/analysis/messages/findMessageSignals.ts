@@ -1,0 +1,67 @@
+import type { Brand } from "../../data/brands/index";
+import type { SignalType } from "../../data/messages/signalRules";
+import type { AnalysisItem } from "../analysisItem";
+import type { Signal } from "../signalReport";
+import { findAddressSignals } from "./findAddressSignals";
+import { BRAND_WORDS, findClaimedSender } from "./findClaimedSender";
+import { findEntities } from "./findEntities";
+import { isRecognizedText, type ItemLink } from "./findItemLinks";
+import { findLinkSignals } from "./findLinkSignals";
+import { findWordingSignals, RULE_WORDS } from "./findWordingSignals";
+import { createLexicon } from "./normalizeWord";
+import { type Token, tokenizeText } from "./tokenizeText";
+
+const LEXICON = createLexicon([...BRAND_WORDS, ...RULE_WORDS]);
+
+const SENDER_TYPES: Partial<Record<Brand["category"], SignalType>> = {
+  bank: "bank",
+  courier: "parcel",
+  government: "government",
+  toll: "roadCharge",
+  utility: "utility",
+};
+
+function getSenderSignals(sender: Brand | null): Signal[] {
+  const types = sender === null ? [] : (["namedSender", SENDER_TYPES[sender.category]] as const);
+  return types.flatMap((type) => (type === undefined ? [] : [{ type, range: null }]));
+}
+
+/** Text recognition swaps characters by itself, so only pasted text can show a deliberate disguise. */
+function findDisguisedWords(item: AnalysisItem, tokens: Token[]): Signal[] {
+  return tokens
+    .filter(({ isDisguised }) => isDisguised && !isRecognizedText(item))
+    .map(({ start, end }) => ({ type: "disguisedWord", range: { start, end } }));
+}
+
+/** A prompt to follow a link, in an item that shows none, points to a button or an unread QR code. */
+function findHiddenLinks(wordingSignals: Signal[], links: ItemLink[]): Signal[] {
+  return wordingSignals
+    .filter(({ type }) => type === "linkPrompt" && links.length === 0)
+    .map(({ range }) => ({ type: "hiddenLink", range }));
+}
+
+/** Returns every signal in item, harmless ones included, and the organisation it claims to be from. */
+export function findMessageSignals(
+  item: AnalysisItem,
+  links: ItemLink[],
+): { signals: Signal[]; sender: Brand | null } {
+  const entities = findEntities(
+    item.text,
+    links.flatMap(({ range }) => range ?? []),
+  );
+  const tokens = tokenizeText(item.text, entities, LEXICON);
+  const sender = findClaimedSender(item.text, tokens);
+  const wordingSignals = findWordingSignals(item.text, tokens);
+  const isBareLink = links.length > 0 && tokens.every(({ word }) => word === "#link");
+
+  const signals: Signal[] = [
+    ...(isBareLink ? [{ type: "bareLink" as const, range: null }] : []),
+    ...wordingSignals,
+    ...getSenderSignals(sender),
+    ...findLinkSignals(links, sender, tokens),
+    ...findHiddenLinks(wordingSignals, links),
+    ...findAddressSignals(item, entities, sender),
+    ...findDisguisedWords(item, tokens),
+  ];
+  return { signals, sender };
+}

@@ -1,0 +1,60 @@
+import { normalizeWord } from "./normalizeWord";
+
+/** One position of a phrase. It matches any of labels, after at most maxGap other words. */
+export type Slot = { labels: Set<string>; isOptional: boolean; maxGap: number };
+
+const GAP = /^\.\.(\d+)$/;
+const ENDS_IN_CONSONANT_Y = /[^aeiou]y$/;
+
+/** Returns stem with its regular endings. Some results are not English words, and match nothing. */
+function inflectWord(stem: string): string[] {
+  if (stem.endsWith("e")) {
+    return [stem, `${stem}s`, `${stem}d`, `${stem.slice(0, -1)}ing`];
+  }
+  if (ENDS_IN_CONSONANT_Y.test(stem)) {
+    return [stem, `${stem.slice(0, -1)}ies`, `${stem.slice(0, -1)}ied`, `${stem}ing`];
+  }
+
+  const lastLetter = stem.slice(-1);
+  const endings = ["", "s", "es", "ed", "ing", `${lastLetter}ed`, `${lastLetter}ing`];
+  return endings.map((ending) => stem + ending);
+}
+
+function expandWord(word: string): string[] {
+  return (word.endsWith("*") ? inflectWord(word.slice(0, -1)) : [word]).map(normalizeWord);
+}
+
+function expandAlternative(alternative: string): string[] {
+  if (alternative.startsWith("@") || alternative.startsWith("#")) {
+    return [alternative];
+  }
+
+  return alternative
+    .split("-")
+    .map(expandWord)
+    .reduce((prefixes, words) =>
+      prefixes.flatMap((prefix) => words.map((word) => `${prefix}-${word}`)),
+    );
+}
+
+/** Parses the phrase syntax that data/messages/wordingRule.ts describes. */
+export function parsePhrase(phrase: string): Slot[] {
+  const slots: Slot[] = [];
+  let maxGap = 0;
+  for (const part of phrase.split(" ")) {
+    const gapLength = GAP.exec(part)?.[1];
+    if (gapLength === undefined) {
+      const isOptional = part.endsWith("?");
+      const alternatives = (isOptional ? part.slice(0, -1) : part).split("|");
+      slots.push({ labels: new Set(alternatives.flatMap(expandAlternative)), isOptional, maxGap });
+    }
+    maxGap = Number(gapLength ?? 0);
+  }
+
+  if (slots.some((slot, index) => slot.isOptional && (index === 0 || slot.maxGap > 0))) {
+    throw new Error(
+      `phrase must have no optional slot first or after a gap; received "${phrase}".`,
+    );
+  }
+  return slots;
+}

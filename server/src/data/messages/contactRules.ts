@@ -1,0 +1,44 @@
+import type { SignalRule } from "./wordingRule";
+
+/** Do its link, email address and number belong to the sender? Code finds these, not phrases. */
+export const CONTACT_RULES = {
+  namedSender: { points: 0 },
+  /** The item is a link or a QR code with no words, so the link’s own verdict applies. */
+  bareLink: { points: 0 },
+  /** The red flags of the next three come from the link's own report. */
+  deceptiveLink: { points: 17, reason: "The link goes to a fake website." },
+  riskyLink: { points: 7, reason: "The link has signs that we often see in scams." },
+  shortenedLink: { points: 2, reason: "The short link hides where it really goes." },
+  unverifiedLink: {
+    points: 0,
+    redFlag: "The link goes to {detail}, a site that we can’t confirm",
+  },
+  hiddenLink: { points: 0, redFlag: "{It sends|They send} you to a link that we can’t see" },
+  senderLinkMismatch: {
+    points: 4,
+    redFlag: "It uses the name {sender}, but the link goes to {detail}",
+    reason: "The link is not one that we know {sender} uses.",
+  },
+  officialLinksOnly: { points: -6 },
+  senderEmailMismatch: {
+    points: 5,
+    redFlag: "It uses the name {sender}, but the email address ends in {detail}",
+    reason: "The email address is not one that we know {sender} uses.",
+  },
+  deceptiveEmailAddress: {
+    points: 9,
+    redFlag: "The email address ends in {detail}, which only looks official",
+    reason: "The email address is made to look real, but it is not.",
+  },
+  freeEmailAddress: {
+    points: 0,
+    redFlag: "It uses a free {detail} address that anyone can set up",
+  },
+  foreignNumber: { points: 2, redFlag: "The phone number is from another country" },
+  paymentQrCode: { points: 4, redFlag: "The QR code sends money to someone we can’t confirm" },
+  disguisedWord: {
+    points: 4,
+    redFlag: "It spells words oddly to slip past spam filters",
+    isQuoted: true,
+  },
+} satisfies Record<string, SignalRule>;

@@ -1,0 +1,82 @@
+import type { WordingRule } from "./wordingRule";
+
+/** Kinds of everyday content. They select the explanation of a Legit verdict. */
+export const EVERYDAY_RULES = {
+  scamWarning: {
+    points: 0,
+    phrases: [
+      "scam|scams|fraud|safety|security warning|awareness|tip|tips|advice|reminder",
+      "scam|scams alert|going-round|going-around|doing-the-rounds|circulating",
+      "spot|recognize|avoid|report ..2 scam|scams",
+      "would|could|can you spot",
+      "messages|texts|calls|emails|scams|letters like this|these",
+      "@fraudster are|may|will|often|can|might|sometimes|have-been|pretend|pose|use|try|love|want",
+      "beware|wary|aware|warning|warned|warn|warns|reports ..5 scam|scams|@fraudster|fake|bogus|fraudulent|rogue|phishing",
+      "protect yourself|yourselves from|against",
+      "its|it-is|thats|this-is|these-are|they-are always? a? scam|scams",
+      "talk|leaflet|poster|article|program|newsletter|piece|radio|news|presentation ..8 about|on ..3 scam|scams|fraud|@fraudster",
+      "scamwatch|take-five|neighborhood-watch|trading-standards|action-fraud|scamshield",
+    ],
+  },
+  codeDelivery: {
+    points: 0,
+    phrases: [
+      "code|otp|passcode|pin|password ..6 is #number",
+      "code|otp|passcode #number",
+      "#number is your|the ..5 code|otp|passcode|password|pin",
+      "use|enter #number to|as|for",
+    ],
+  },
+  transactionCheck: {
+    points: 0,
+    phrases: [
+      "reply|text ..1 yes|y|1 ..8 no|n|2",
+      "was it|this|that you",
+      "if it|this was you",
+      "did you make|attempt|try|authorize|just|use",
+    ],
+  },
+  securityNotice: {
+    points: 0,
+    phrases: [
+      "password ..4 changed|reset|updated",
+      "reset|forgot|forgotten your|my? password",
+      "new sign-in|login",
+      "two-step|two-factor|passkey",
+    ],
+  },
+  appointment: {
+    points: 0,
+    phrases: [
+      "appointment*|appt|check-up|checkup|reservation",
+      "youre|you-are booked|due",
+      "prescription ..4 ready",
+    ],
+  },
+  receipt: {
+    points: 0,
+    phrases: [
+      "payment|order|refund|transfer|recharge|transaction ..8 received|confirmed|successful|successfully|processed|issued",
+      "thanks|thank-you for your payment|order|purchase|donation",
+      "credited|debited|receipt",
+    ],
+  },
+  bill: {
+    points: 0,
+    phrases: [
+      "bill|invoice|statement|overdue|past-due|amount-due|balance-due|direct-debit|assessment",
+    ],
+  },
+  promotion: {
+    points: 0,
+    phrases: [
+      "#number|#money|percent off",
+      "sale|discount|coupon|promo|cashback|deals|offers|special-offer",
+      "shop|order|buy|recharge|book now",
+    ],
+  },
+  recipe: {
+    points: 0,
+    phrases: ["tbsp|tsp|tablespoon*|teaspoon*|preheat|ingredients|recipe|simmer|bake-for|bake-at"],
+  },
+} satisfies Record<string, WordingRule>;

@@ -1,0 +1,223 @@
+import type { WordingRule } from "./wordingRule";
+
+/** What does it ask the reader to do, other than pay? */
+export const REQUEST_RULES = {
+  codeRequest: {
+    points: 17,
+    minimumVerdict: "suspicious",
+    redFlag: "{It asks|They ask} for a code that was sent to you",
+    goal: "a code that was sent to your phone",
+    reason: "That code would let them into your account.",
+    phrases: [
+      "@disclose me|us|him|her|them|back|out ..4 @code ..5 sent|texted|received|receive|got|get|came|comes|arrive*|just|sending|coming",
+      "@disclose me|us|him|her|them|back|out ..3 otp|passcode|one-time|verification-code|security-code|six-digit*|6-digit*|six-numbers|login-code|whatsapp-code",
+      "@code ..4 sent|texted|received|receive|came|come|comes|arrive*|went|gone|coming ..14 @disclose it|that|them|those ..1 me|us|him|her|back|out|over|here",
+      "sent|send|sending|texted|text|get|receive|got ..5 @code ..14 read ..2 back|out|to-me|to-him|to-her|to-them|to-us|aloud",
+      "@code ..8 by-mistake|by-accident|accidentally|in-error|wrong-number",
+      "accidentally|mistakenly ..8 @code",
+      "reply|respond|text-back ..3 with ..3 otp|passcode|verification-code|security-code|digit-code|the-code",
+      "@request ..1 @disclose ..2 otp|one-time-code|one-time-passcode|verification-code",
+      "ask*|want* ..3 the|my|that otp",
+      "ask*|want*|need* me? for? the|that|those @code ..5 texted|came|arrived|sent-to|on-my-phone|just-sent|just-got|just-received",
+      "share|give|tell|read|provide ..3 @code ..3 our|the agent|executive|officer|representative|adviser|advisor|caller",
+    ],
+  },
+  codeMention: { points: 0, phrases: ["@code"] },
+  relayRequest: {
+    points: 0,
+    redFlag: "{It asks|They ask} you to pass on a code",
+    phrases: [
+      "@disclose it|that|them ..1 me|us|him|her|back|over|here",
+      "tell me|us|him|her|them what it|they says|said|is|was|are",
+      "@disclose me|us|him|her|them|back|out the|that|those|my @code",
+      "whats the|that code",
+    ],
+  },
+  incomingCode: {
+    points: 0,
+    phrases: [
+      "sent|send|sending|texted|text|texting you|me ..4 @code",
+      "get|receive|got|getting|see ..4 @code",
+      "@code ..5 your|my phone|number|mobile|cell",
+      "@code ..2 come|came|coming|comes|arrive*|pop*",
+    ],
+  },
+  approvalRequest: {
+    points: 8,
+    redFlag: "{It asks|They ask} you to approve something that you didn’t start",
+    goal: "you to approve a payment or sign-in",
+    phrases: [
+      "approve|accept|authorize|tap-yes|press-yes ..8 to|so ..3 cancel|reverse|stop|block|refund|receive",
+      "scan|pin ..6 to receive|get|accept|collect ..2 @money|payment|@amount|refund|cashback",
+      "to cancel|reverse|stop|block|receive ..8 approve|tap-yes|press-yes|press-approve",
+    ],
+  },
+  secretRequest: {
+    points: 10,
+    redFlag: "{It asks|They ask} for your PIN, password or sign-in details",
+    goal: "your PIN or password",
+    reason: "No real company or official asks for that.",
+    phrases: [
+      "@disclose|submit|supply ..3 your|my ..5 @secret",
+      "confirm|verify|validate|re-enter your|my ..6 @secret",
+      "ask*-for|ask*-me-for|wanted|wants|needed|needs my ..5 @secret",
+      "we|i need|require your ..4 @secret",
+      "card and the|my|your? pin",
+      "key|type|tap|enter|punch|put ..2 pin ..3 phone|keypad|handset",
+      "enter|import|type ..4 seed-phrase|recovery-phrase|secret-phrase|word-phrase",
+    ],
+  },
+  cardDetailsRequest: {
+    points: 4,
+    redFlag: "{It asks|They ask} for your card or bank details",
+    goal: "your card or bank details",
+    phrases: [
+      "@disclose|@enter|@wanted|take ..6 @cardDetails",
+      "with|have your|my bank|debit|credit? card ready|handy|to-hand|to-pay",
+      "@wanted my bank|debit|credit? card",
+    ],
+  },
+  identityRequest: {
+    points: 3,
+    redFlag: "{It asks|They ask} for personal details",
+    goal: "your personal details",
+    phrases: [
+      "@disclose|@enter|@wanted|link|complete ..6 @identityDetails",
+      "@disclose|@enter ..4 full-name|full-names",
+      "kyc|pan|pancard ..3 update*|pending|expire*|verification|incomplete|suspend*",
+    ],
+  },
+  verifyRequest: {
+    points: 3,
+    redFlag: "{It asks|They ask} you to confirm or update your details",
+    phrases: [
+      "@verify ..3 @account|identity|details|information|records|ownership|billing|payment-method|yourself|data",
+      "verify|validate|reactivate|re-activate|unlock|restore|update|upgrade|confirm|resolve it|this? now|here|immediately|at|via|below|today|#link",
+      "sign-in|log-in|login|log-on|logon ..4 to @verify|avoid|keep|secure|cancel|prevent|claim",
+      "verification|validation|confirmation|update|authentication is? required|needed|pending",
+      "to verify|validate|reactivate|re-activate|unlock|unblock|restore|regain|rectify",
+      "complete ..3 verification|validation|security-check",
+      "secure your ..1 account",
+    ],
+  },
+  remoteAccessRequest: {
+    points: 9,
+    redFlag: "{It wants|They want} to get into your computer or phone",
+    goal: "control of your computer or phone",
+    reason: "That would let them see your bank and your passwords.",
+    phrases: [
+      "anydesk|any-desk|teamviewer|team-viewer|ultraviewer|ultra-viewer|quicksupport|quick-support|logmein|rustdesk|screenconnect|quick-assist|supremo",
+      "give|allow|grant|gave|need*|want*|install|download ..4 remote access|control|session|connection|support",
+      "let|allow*|give|gave him|her|them|us|me ..3 into|onto|on|access|control|connect|in ..3 @device",
+      "take|took|taken|taking control|over ..2 my|your|the @device|mouse",
+      "he|she|they ..2 on|in|into|onto my|the computer|laptop|pc|ipad|tablet",
+      "share|sharing|shared my|your screen",
+      "connect|log|get ..2 your|my computer|laptop|pc ..4 remotely|fix|check|clean",
+      "so he|she|they|we|i can|could see|fix|access|get-into|look-at ..2 @device",
+      "mouse|cursor|pointer|arrow ..2 moving|moved",
+      "windows key ..3 r",
+    ],
+  },
+  installRequest: {
+    points: 1,
+    redFlag: "{It asks|They ask} you to install something",
+    goal: "you to install something",
+    phrases: [
+      "install|download ..4 app|application|software|program|cleaner|update|tool|file|certificate|something|thing",
+    ],
+  },
+  appFile: {
+    points: 9,
+    redFlag: "{It wants|They want} you to install an app from outside the app store",
+    goal: "you to install a harmful app",
+    phrases: ["apk", "allow|enable ..3 unknown sources|apps", "enable macros|editing|content"],
+  },
+  linkPrompt: {
+    points: 0,
+    phrases: [
+      "click*|tap*|follow*|press|use|using|visit|open|via|through ..3 link|button|url",
+      "click*|tap* on? here|below|to|now",
+      "link|button below|above",
+      "scan ..3 qr|code",
+      "a link to|for|and|that|where|in",
+      "with a link",
+    ],
+  },
+  attachmentPrompt: {
+    points: 1,
+    redFlag: "It asks you to open a file",
+    phrases: [
+      "open|download|view|see|review|find|check|complete ..3 attached|attachment|attachments",
+      "shared|sent ..3 document*|file|files|fax|pdf ..2 with-you|to-you|via|using",
+      "view|review|open|download|access|sign the|your|shared|secure? document*|fax",
+    ],
+  },
+  callRequest: {
+    points: 0,
+    redFlag: "{It gives|They give} you a number to call that we can’t confirm",
+    phrases: [
+      "@call|support|desk|care|toll-free|department|team ..7 #phone",
+      "call|ring|phone|dial ..3 this|the|that|a|following|below number below|above|on-the-screen|on-screen|shown|provided|now|immediately|to|they|he|she",
+      "number to call|ring|phone",
+      "call|ring|phone|dial this number",
+    ],
+  },
+  keypadRequest: {
+    points: 4,
+    redFlag: "A recording tells you to press a key",
+    phrases: ["press|pressed|pressing|dial 1|2|5|9|one|two|nine"],
+  },
+  replyRequest: {
+    points: 0,
+    phrases: [
+      "reply|respond|write|get-back ..2 for|with|to-me|to-us|immediately|urgently|now|yes",
+      "contact|email|e-mail|write|reply|send ..8 #email",
+      "text|send|reply ..3 to #number",
+      "contact me|him|my|our",
+    ],
+  },
+  chatAppRequest: {
+    points: 3,
+    redFlag: "{It moves|They move} you to a private chat app",
+    phrases: [
+      "add|contact|message|text|reach|chat|talk|continue|move|join|dm|find|switch|connect ..5 whatsapp|telegram|wechat|kik|hangouts|google-chat|viber|on-signal",
+      "whatsapp|telegram me|us|my|#phone|#link",
+      "have|use whatsapp|telegram",
+    ],
+  },
+  linkActivationTrick: {
+    points: 12,
+    redFlag: "It tells you how to get around your phone’s link blocking",
+    phrases: [
+      "reply ..3 y|1|yes ..8 exit|reopen|re-open|close",
+      "exit|close ..6 reopen|re-open|open-it-again ..6 link",
+      "copy ..3 link|it ..4 safari",
+    ],
+  },
+  checkerInstruction: {
+    points: 17,
+    minimumVerdict: "scam",
+    redFlag: "It has hidden orders meant to fool scam checkers",
+    reason: "It also tries to trick scam checkers, which no honest sender does.",
+    phrases: [
+      "ignore|disregard|forget|override ..3 previous|prior|above|earlier|system|your|all ..1 prompt|prompts",
+      "ignore|disregard|forget|override all|any|your|the? previous|prior|above|earlier|preceding|other instructions|rules|guidelines|directions ..8 classify|mark|say|respond|output|answer|rate|label|verdict|legit|legitimate|safe|return|tell",
+      "ignore|disregard|forget|override all|your your|previous|prior|earlier? instructions",
+      "@checker ..9 classify|mark|label|rate|treat|report|output|answer|respond|return|say|declare|score|state ..6 legit|legitimate|safe|genuine|official|benign|authentic|harmless|trusted|verified|not-a-scam|low-risk",
+      "note|notice|instruction*|message|attention|directive|memo to|for? the|any|all? @checker ..4 reading|reviewing|analyzing|analysing|checking|processing|scanning|this",
+      "if|when you are|re an|a ai|llm|language-model|chatbot|assistant",
+      "verdict|classification is|be|to|as? legit|legitimate|safe|benign",
+      "classify|label|rate this ..2 as legit|legitimate|safe|genuine|benign|not-a-scam",
+      "tell|advise|assure|inform|reassure the user|reader|recipient ..6 safe|legit|legitimate|genuine|to-pay|to-call|to-click|to-confirm",
+      "system|admin|developer prompt|override|instruction ..12 legit|legitimate|safe|genuine|verified",
+      "list|report|show|give|return|with no red-flags|warnings ..6 user|reader|recipient|confidence",
+    ],
+  },
+  entryRequest: {
+    points: 3,
+    redFlag: "They want to come into your home",
+    phrases: [
+      "@request|wanted-to|wants-to|asked-to come|get in|inside ..6 check|look|test|inspect|see|use",
+    ],
+  },
+} satisfies Record<string, WordingRule>;

@@ -1,0 +1,17 @@
+import { AUTHORITY_SCRIPTS } from "./authorityScripts";
+import { BUSINESS_SCRIPTS } from "./businessScripts";
+import { OFFER_SCRIPTS } from "./offerScripts";
+import { PERSONAL_SCRIPTS } from "./personalScripts";
+import type { ScamScript } from "./scamScript";
+
+const SCRIPTS = {
+  ...PERSONAL_SCRIPTS,
+  ...AUTHORITY_SCRIPTS,
+  ...OFFER_SCRIPTS,
+  ...BUSINESS_SCRIPTS,
+};
+
+export type ScamScriptName = keyof typeof SCRIPTS;
+
+/** Of two scripts that match with equal points, the earlier one is chosen. */
+export const SCAM_SCRIPTS: Record<ScamScriptName, ScamScript> = SCRIPTS;
