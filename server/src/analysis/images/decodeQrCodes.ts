@@ -8,11 +8,9 @@ import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
 import { HttpError } from "../../httpError";
 import type { AnalysisImage } from "../analysisItem";
 
-type RgbaPixels = { data: Buffer; width: number; height: number };
-
 const MAX_QR_CODE_COUNT = 8;
 
-/** The pixels of one image take up to 10 MB, so a burst of checks waits in a queue. */
+/** Decoding one image takes about 10 MB, so a burst of checks waits in a queue. */
 const limitConcurrency = pLimit(2);
 
 // Without wasmBinary, zxing-wasm downloads its module from a CDN.
@@ -30,7 +28,7 @@ export function decodeQrCodes(image: AnalysisImage, abortSignal: AbortSignal): P
   return limitConcurrency(async () => {
     abortSignal.throwIfAborted();
 
-    const barcodes = await readBarcodes(await decodePixels(image), {
+    const barcodes = await readBarcodes(await convertToGrayscalePng(image), {
       formats: ["QRCode"],
       maxNumberOfSymbols: MAX_QR_CODE_COUNT,
     });
@@ -39,14 +37,15 @@ export function decodeQrCodes(image: AnalysisImage, abortSignal: AbortSignal): P
   });
 }
 
-async function decodePixels(image: AnalysisImage): Promise<RgbaPixels> {
-  const { data, info } = await sharp(Buffer.from(image.base64, "base64"))
-    .flatten({ background: "white" })
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(() => {
-      throw new HttpError(422, "unreadable_image", "imageBase64 has corrupt pixel data.");
-    });
-  return { data, width: info.width, height: info.height };
+/** zxing cannot read WebP, and would decompress a JPEG on the main thread. */
+async function convertToGrayscalePng(image: AnalysisImage): Promise<Buffer> {
+  try {
+    return await sharp(Buffer.from(image.base64, "base64"))
+      .flatten({ background: "white" })
+      .toColorspace("b-w")
+      .png({ compressionLevel: 0 })
+      .toBuffer();
+  } catch {
+    throw new HttpError(422, "unreadable_image", "imageBase64 has corrupt pixel data.");
+  }
 }

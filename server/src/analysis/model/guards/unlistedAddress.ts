@@ -21,8 +21,9 @@ const LETTER_SPACING = /(?<=(^|[ .])[a-z\d]) (?=[a-z\d]\b)/g;
 /** "help at gmail.com" names a mailbox, although gmail.com is an official domain. */
 const SPOKEN_AT_SIGN = / at (?<domain>[a-z\d.-]*[a-z])/g;
 
+const MARKDOWN_CHARACTERS = /[*`\\]/g;
 const WORD_SEPARATOR = /[\s,;"“”«»()<>—]+/;
-const SURROUNDING_PUNCTUATION = /^['‘[*`¿¡]+|['’]s\b|['’\]*`.:!?/]+$/g;
+const SURROUNDING_PUNCTUATION = /^['‘[¿¡]+|['’]s\b|['’\].:!?/]+$/g;
 
 /** Any suffix counts as a hostname, because the list of real suffixes changes. */
 const ADDRESS_PATTERNS = {
@@ -45,7 +46,10 @@ export function containsUnlistedAddress(text: string): boolean {
 }
 
 function restoreAddresses(text: string): string {
-  let restoredText = text.replace(LETTER_SPACING, "").replace(DISGUISED_AT_SIGN, "@");
+  let restoredText = text
+    .replace(MARKDOWN_CHARACTERS, "")
+    .replace(LETTER_SPACING, "")
+    .replace(DISGUISED_AT_SIGN, "@");
   for (const disguisedDot of DISGUISED_DOTS) {
     restoredText = restoredText.replace(disguisedDot, ".");
   }

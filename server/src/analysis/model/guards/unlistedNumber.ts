@@ -25,9 +25,9 @@ const DATES_AND_TIMES = [
   `${DAY_OR_MONTH}[./-]${DAY_OR_MONTH}[./-](20)?[0-4]\\d( ${TIME})?`,
   `${YEAR}-${DAY_OR_MONTH}-${DAY_OR_MONTH}( ${TIME})?`,
   `${DAY_OR_MONTH}/${DAY_OR_MONTH}`,
-  `${YEAR}([/–-][0-4]\\d)?`,
-  `${TIME}( ?[–-] ?${TIME})?`,
-  `\\d\\d ?[–-] ?\\d\\d (minutes|hours|days)`,
+  `${YEAR}([/-][0-4]\\d)?`,
+  `${TIME}( ?- ?${TIME})?`,
+  `\\d\\d ?- ?\\d\\d (minutes|hours|days)`,
 ];
 
 /** Matches only a whole number: "999" in "0800 999 123" is part of another number. */
@@ -58,9 +58,11 @@ const DIAL_CODE = /[*#]\d\d/;
  * and unassigned ranges. Amounts, dates and times are allowed.
  */
 export function containsUnlistedNumber(text: string): boolean {
-  // Only the count of digits matters from here on, so "0" represents any disguised digit.
+  // Only the count of digits matters, so "0" represents any disguised digit. An allowed number
+  // counts as one digit, so that it cannot hide the middle of a longer number.
   const remainder = text
-    .replace(ALLOWED_NUMBER, " ")
+    .replace(/\p{Dash}/gu, "-")
+    .replace(ALLOWED_NUMBER, " 0 ")
     .replace(DIGITS_WITH_LOOKALIKES, (digits) => "0".repeat(digits.length))
     .replace(DIGIT_WORD, "0");
   const sequences = remainder.match(DIGIT_SEQUENCE) ?? [];
