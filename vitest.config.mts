@@ -1,11 +1,11 @@
 import { defineConfig } from "vitest/config";
 
-import { getDatabaseUrl } from "./dev/server/src/database";
+import { loadDevelopmentEnvironment } from "./dev/server/src/environment.ts";
 
 export default defineConfig({
   test: {
     include: ["{contract,server,dev/server}/**/*.test.ts"],
-    provide: { databaseServerUrl: getDatabaseUrl() },
+    provide: { databaseServerUrl: loadDevelopmentEnvironment().DATABASE_URL },
     // Keeps the connection pools of parallel files within PostgreSQL's default limit of 100.
     maxWorkers: 4,
     testTimeout: 60_000,

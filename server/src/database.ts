@@ -35,7 +35,7 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
   }
 }
 
-function createPool(logger: Logger, clientConfig: ClientConfig): Knex {
+function createPool(logger: Logger, clientConfig: Omit<ClientConfig, "types">): Knex {
   return knex({
     client: "pg",
     connection: { ...clientConfig, connectionTimeoutMillis: DATABASE_TIMEOUT_MS },

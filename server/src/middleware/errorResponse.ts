@@ -43,6 +43,6 @@ function convertParserError(error: unknown): HttpError | null {
     return null;
   }
   return bodyError.limit === undefined
-    ? new HttpError(400, "invalid_request", "body must be uncompressed JSON in UTF-8.")
+    ? new HttpError(400, "invalid_request", "body must be a JSON object in UTF-8.")
     : new HttpError(413, "payload_too_large", `body must be at most ${bodyError.limit} bytes.`);
 }

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-import type { Request } from "express";
+import type { NextFunction, Request, Response } from "express";
 import { z } from "zod";
 
 import { HttpError } from "../httpError";
@@ -26,6 +26,16 @@ export function requireInstallId(request: Request, repeatedInstallId?: string): 
     throw new HttpError(401, "invalid_install_id", "installId must equal X-Install-Id.");
   }
   return installId;
+}
+
+/** Applies requireInstallId before a large body is parsed. */
+export function rejectMissingInstallId(
+  request: Request,
+  _response: Response,
+  next: NextFunction,
+): void {
+  requireInstallId(request);
+  next();
 }
 
 /** An install id is a bearer credential, so tables and logs hold only this hex SHA-256 hash. */

@@ -17,15 +17,19 @@ type TestDatabase = { database: Knex; databaseUrl: string };
 /** Creates a migrated database that is dropped after the last test. Await it at the top level. */
 export async function setUpTestDatabase(): Promise<TestDatabase> {
   const databaseUrl = generateDatabaseUrl(inject("databaseServerUrl"), "scamlight_test");
-  await createDatabase(databaseUrl);
   const logger = createJsonLogger(process.stderr);
-  const database = connectToDatabase(databaseUrl, logger);
 
+  await createDatabase(databaseUrl);
+  // Vitest skips afterAll in a file that fails to load.
+  await migrateDatabase(databaseUrl, logger).catch(async (error: unknown) => {
+    await dropDatabase(databaseUrl);
+    throw error;
+  });
+
+  const database = connectToDatabase(databaseUrl, logger);
   afterAll(async () => {
     await database.destroy();
     await dropDatabase(databaseUrl);
   });
-
-  await migrateDatabase(databaseUrl, logger);
   return { database, databaseUrl };
 }
