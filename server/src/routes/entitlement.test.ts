@@ -7,9 +7,11 @@ import { startAppStoreStub } from "../billing/testing/appStoreStub";
 import { createBillingApi } from "../billing/testing/billingApi";
 import { getDateInDays } from "../billing/testing/dates";
 import { startPlayStoreStub } from "../billing/testing/playStoreStub";
+import { postCheck, repeatRequest } from "../testing/apiRequests";
 import { setUpTestDatabase } from "../testing/testDatabase";
+import { startTestServer } from "../testing/testServer";
 
-const { database } = await setUpTestDatabase();
+const { database, databaseUrl } = await setUpTestDatabase();
 const appStore = await startAppStoreStub();
 const playStore = await startPlayStoreStub();
 const api = createBillingApi(database, { apple: appStore.verifier, google: playStore.verifier });
@@ -31,6 +33,17 @@ describe("POST /entitlement", () => {
       periodEnd: getDateInDays(7).toISOString(),
       trialUsed: true,
     });
+  });
+
+  it("allows a subscriber's sixth check", async () => {
+    const { url } = await startTestServer(databaseUrl);
+    const installId = randomUUID();
+    await repeatRequest(5, () => postCheck(url, installId));
+
+    await api.postReceipt(installId, "google", playStore.addPurchase().purchaseToken);
+
+    const response = await postCheck(url, installId);
+    expect(response).toMatchObject({ status: 200, body: { freeChecksUsed: 5 } });
   });
 
   it("acknowledges a Google Play purchase", async () => {

@@ -9,9 +9,9 @@ import type { StoreVerifier } from "../storeVerifier";
 import { type CertificateChain, generateCertificateChain, signPayload } from "./certificateChain";
 import { getDateInDays } from "./dates";
 import { EC_KEY_PAIR, exportPem } from "./keyPairs";
-import { type LoopbackServer, startLoopbackServer } from "./loopbackServer";
+import { type StubServer, startStubServer } from "./stubServer";
 
-const CONFIG: AppleConfig = {
+export const APPLE_CONFIG: AppleConfig = {
   bundleId: "example.scamlight",
   appAppleId: 1234567890,
   issuerId: "test-issuer",
@@ -31,7 +31,7 @@ export type AppleSubscription = {
   transaction: Record<string, unknown>;
 };
 
-type AppStoreStub = Pick<LoopbackServer, "failRequests"> & {
+type AppStoreStub = Pick<StubServer, "failRequests"> & {
   /** The production verifier, connected to the stub. */
   verifier: StoreVerifier;
   chain: CertificateChain;
@@ -71,16 +71,16 @@ export async function startAppStoreStub(): Promise<AppStoreStub> {
     };
     return response.json({ data: [{ lastTransactions: [lastTransaction] }] });
   });
-  const { fetchUrl, failRequests } = await startLoopbackServer(router);
+  const { fetchUrl, failRequests } = await startStubServer(router);
 
   return {
-    verifier: createAppleVerifier(CONFIG, chain.rootFingerprint, fetchUrl),
+    verifier: createAppleVerifier(APPLE_CONFIG, chain.rootFingerprint, fetchUrl),
     chain,
     failRequests,
 
     addSubscription({ status = 1, autoRenewStatus = 1, transaction } = {}) {
       const defaultTransaction = {
-        bundleId: CONFIG.bundleId,
+        bundleId: APPLE_CONFIG.bundleId,
         environment: "Production",
         originalTransactionId: String(randomInt(2 ** 47)),
         productId: "scamlight.monthly",
@@ -100,8 +100,8 @@ export async function startAppStoreStub(): Promise<AppStoreStub> {
 
     async signNotification(notificationType, { status, transaction }, dataOverrides) {
       const data = {
-        appAppleId: CONFIG.appAppleId,
-        bundleId: CONFIG.bundleId,
+        appAppleId: APPLE_CONFIG.appAppleId,
+        bundleId: APPLE_CONFIG.bundleId,
         environment: transaction.environment,
         status,
         signedTransactionInfo: await signPayload(chain, transaction),
@@ -114,10 +114,12 @@ export async function startAppStoreStub(): Promise<AppStoreStub> {
 
 async function isAuthorized(authorizationHeader = ""): Promise<boolean> {
   const token = await jwtVerify(authorizationHeader.replace("Bearer ", ""), EC_KEY_PAIR.publicKey, {
-    issuer: CONFIG.issuerId,
+    issuer: APPLE_CONFIG.issuerId,
     audience: "appstoreconnect-v1",
     typ: "JWT",
     requiredClaims: ["iat", "exp"],
   }).catch(() => null);
-  return token?.protectedHeader.kid === CONFIG.keyId && token.payload.bid === CONFIG.bundleId;
+  return (
+    token?.protectedHeader.kid === APPLE_CONFIG.keyId && token.payload.bid === APPLE_CONFIG.bundleId
+  );
 }

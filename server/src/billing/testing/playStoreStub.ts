@@ -8,9 +8,9 @@ import type { GoogleConfig } from "../storeConfig";
 import type { StoreVerifier } from "../storeVerifier";
 import { getDateInDays } from "./dates";
 import { exportPem, RSA_KEY_PAIR } from "./keyPairs";
-import { type LoopbackServer, startLoopbackServer } from "./loopbackServer";
+import { type StubServer, startStubServer } from "./stubServer";
 
-const CONFIG: GoogleConfig = {
+const GOOGLE_CONFIG: GoogleConfig = {
   packageName: "example.scamlight",
   clientEmail: "billing@project.example",
   privateKey: exportPem(RSA_KEY_PAIR.privateKey),
@@ -18,7 +18,7 @@ const CONFIG: GoogleConfig = {
   pushAudience: "https://api.example/webhooks/google",
 };
 
-const PURCHASES_PATH = `/androidpublisher.googleapis.com/androidpublisher/v3/applications/${CONFIG.packageName}/purchases`;
+const PURCHASES_PATH = `/androidpublisher.googleapis.com/androidpublisher/v3/applications/${GOOGLE_CONFIG.packageName}/purchases`;
 const ACCESS_TOKEN = randomUUID();
 const GOOGLE_KEY_ID = "test-key";
 const GOOGLE_KEY_PAIR = generateKeyPairSync("rsa", { modulusLength: 2048 });
@@ -35,7 +35,7 @@ type PlayPurchase = {
   linkedPurchaseToken?: string;
 };
 
-type PlayStoreStub = Pick<LoopbackServer, "failRequests"> & {
+type PlayStoreStub = Pick<StubServer, "failRequests"> & {
   /** The production verifier, connected to the stub. */
   verifier: StoreVerifier;
   /** Defaults to an active, unacknowledged monthly subscription with 30 days left. */
@@ -45,10 +45,10 @@ type PlayStoreStub = Pick<LoopbackServer, "failRequests"> & {
 export async function startPlayStoreStub(): Promise<PlayStoreStub> {
   const purchases = new Map<string, PlayPurchase>();
   const router = createOAuthRouter().use(PURCHASES_PATH, createPurchasesRouter(purchases));
-  const { fetchUrl, failRequests } = await startLoopbackServer(router);
+  const { fetchUrl, failRequests } = await startStubServer(router);
 
   return {
-    verifier: createGoogleVerifier(CONFIG, fetchUrl),
+    verifier: createGoogleVerifier(GOOGLE_CONFIG, fetchUrl),
     failRequests,
 
     addPurchase(overrides) {
@@ -75,8 +75,8 @@ export async function signPushHeader(
   const nowSeconds = Math.floor(Date.now() / 1000);
   const idToken = await new SignJWT({
     iss: "https://accounts.google.com",
-    aud: CONFIG.pushAudience,
-    email: CONFIG.pushEmail,
+    aud: GOOGLE_CONFIG.pushAudience,
+    email: GOOGLE_CONFIG.pushEmail,
     email_verified: true,
     iat: nowSeconds,
     exp: nowSeconds + 3600,
@@ -88,7 +88,11 @@ export async function signPushHeader(
 }
 
 export function buildPushBody(notification: object): object {
-  const json = JSON.stringify({ version: "1.0", packageName: CONFIG.packageName, ...notification });
+  const json = JSON.stringify({
+    version: "1.0",
+    packageName: GOOGLE_CONFIG.packageName,
+    ...notification,
+  });
   return { message: { data: Buffer.from(json).toString("base64"), messageId: randomUUID() } };
 }
 
@@ -98,7 +102,7 @@ function createOAuthRouter(): Router {
   router.post("/oauth2.googleapis.com/token", express.urlencoded(), async ({ body }, response) => {
     const { payload } = await jwtVerify(body.assertion, RSA_KEY_PAIR.publicKey);
     const isScopeValid = payload.scope === "https://www.googleapis.com/auth/androidpublisher";
-    if (payload.iss !== CONFIG.clientEmail || !isScopeValid) {
+    if (payload.iss !== GOOGLE_CONFIG.clientEmail || !isScopeValid) {
       return response.status(400).json({ error: "invalid_grant" });
     }
     // The token expires at once, so every test signs in and none depends on an earlier one.

@@ -1,10 +1,9 @@
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
-
 import express, { type Router } from "express";
 import { afterAll, afterEach } from "vitest";
 
-export type LoopbackServer = {
+import { startHttpServer } from "../../httpServer";
+
+export type StubServer = {
   /** Sends a request for https://host/path to /host/path on the loopback server. */
   fetchUrl: typeof fetch;
   /** Until the test ends, fails each request whose path contains pathFragment. */
@@ -12,7 +11,7 @@ export type LoopbackServer = {
 };
 
 /** Serves router until the last test of the file. Await it at the top level. */
-export async function startLoopbackServer(router: Router): Promise<LoopbackServer> {
+export async function startStubServer(router: Router): Promise<StubServer> {
   const failures = new Map<string, number | "disconnect">();
   const app = express();
   app.use((request, response, next) => {
@@ -27,11 +26,9 @@ export async function startLoopbackServer(router: Router): Promise<LoopbackServe
   });
   app.use(router);
 
-  const server = app.listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
+  const { port, stop } = await startHttpServer(app, { host: "127.0.0.1", port: 0 });
   afterEach(() => failures.clear());
-  afterAll(() => server.close().closeAllConnections());
+  afterAll(stop);
 
   return {
     fetchUrl(input, init) {
