@@ -5,6 +5,8 @@ export type OrganizationContact = {
   name: string;
   phoneNumber?: string;
   website?: string;
+  /** Who to call in a part of the country that the organisation does not cover. */
+  regionalException?: { region: string; name: string; phoneNumber: string };
   source: string;
 };
 
@@ -221,7 +223,8 @@ export const CONTACT_DIRECTORY: Record<CountryCode, CountryContacts> = {
       source: "https://www.nicybersecuritycentre.gov.uk/report-scam-email",
     },
     reportingBody: {
-      name: "Report Fraud (in Scotland, the police on 101)",
+      name: "Report Fraud",
+      regionalException: { region: "Scotland", name: "Police Scotland", phoneNumber: "101" },
       phoneNumber: "0300 123 2040",
       website: "reportfraud.police.uk",
       source:
