@@ -1,0 +1,18 @@
+import { useAppTheme } from "../theme/useAppTheme";
+import BulletList from "./BulletList";
+import Icon from "./Icon";
+
+type CheckmarkListProps = { items: string[] };
+
+export default function CheckmarkList({ items }: CheckmarkListProps) {
+  const { tints } = useAppTheme();
+
+  return (
+    <BulletList
+      items={items}
+      renderBullet={() => (
+        <Icon isEssential name="checkmark-circle" color={tints.legit.textColor} size={26} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
+
+/** Calls effect on mount, and each time the app returns to the foreground. */
+export function useForegroundEffect(effect: () => unknown): void {
+  const runEffect = useEffectEvent(effect);
+
+  useEffect(() => {
+    runEffect();
+    const subscription = AppState.addEventListener("change", (appState) => {
+      if (appState === "active") {
+        runEffect();
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+}
