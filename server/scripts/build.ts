@@ -4,9 +4,11 @@ import { build } from "esbuild";
 
 import packageJson from "../package.json";
 
-/** The contract is TypeScript source, so it is inlined. Other packages load from node_modules. */
+/** Node cannot import these as they are: one is TypeScript source, and the other is JSON. */
+const INLINED_PACKAGES = ["@scamlight/contract", "email-providers"];
+
 const externalPackages = Object.keys(packageJson.dependencies).filter(
-  (packageName) => packageName !== "@scamlight/contract",
+  (packageName) => !INLINED_PACKAGES.includes(packageName),
 );
 
 await build({
@@ -19,5 +21,4 @@ await build({
   target: "node20",
   format: "esm",
   sourcemap: true,
-  logLevel: "info",
 });

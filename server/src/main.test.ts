@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { ServerResponse } from "node:http";
+import { fileURLToPath } from "node:url";
 
-import { describe, expect, it } from "vitest";
+import { beforeAll, describe, expect, it } from "vitest";
 
 import { postCheck } from "./testing/apiRequests";
-import { startProcess } from "./testing/childProcess";
+import { startNodeProcess } from "./testing/childProcess";
 import { generateDatabaseUrl } from "./testing/databaseAdministration";
 import { startDatabaseProxy } from "./testing/databaseProxy";
 import { startLoopbackServer } from "./testing/loopbackServer";
@@ -13,10 +14,17 @@ import { setUpTestDatabase } from "./testing/testDatabase";
 
 const { databaseUrl } = await setUpTestDatabase();
 
-/** Starts the production entry point with a model endpoint that leaves its responses open. */
+const BUNDLE_PATH = fileURLToPath(new URL("../dist/main.js", import.meta.url));
+
+// Plain Node rejects some imports that Vitest accepts, so these tests run the built file.
+beforeAll(async () => {
+  await import("../scripts/build");
+});
+
+/** Starts the built server with a model endpoint that leaves its responses open. */
 async function startMain(variables: NodeJS.ProcessEnv = {}) {
   const modelResponses: ServerResponse[] = [];
-  const server = startProcess(new URL("main.ts", import.meta.url), {
+  const server = startNodeProcess([BUNDLE_PATH], {
     DATABASE_URL: databaseUrl,
     HOST: "127.0.0.1",
     PORT: "0",

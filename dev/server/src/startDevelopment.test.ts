@@ -1,9 +1,13 @@
+import { fileURLToPath } from "node:url";
+
 import { describe, expect, it, onTestFinished } from "vitest";
 
 import { startHttpServer } from "../../../server/src/httpServer";
-import { startProcess } from "../../../server/src/testing/childProcess";
+import { startNodeProcess } from "../../../server/src/testing/childProcess";
 import { startLoopbackServer } from "../../../server/src/testing/loopbackServer";
 import { dropDatabase, generateTemporaryDatabaseUrl, getDatabaseUrl } from "./database";
+
+const ENTRY_PATH = fileURLToPath(new URL("startDevelopment.ts", import.meta.url));
 
 async function findFreePort(): Promise<number> {
   const server = await startHttpServer(() => undefined, { host: "127.0.0.1", port: 0 });
@@ -17,7 +21,7 @@ async function startDevelopment(variables: NodeJS.ProcessEnv = {}) {
   onTestFinished(() => dropDatabase(databaseUrl));
 
   const metroPort = await findFreePort();
-  const development = startProcess(new URL("startDevelopment.ts", import.meta.url), {
+  const development = startNodeProcess(["--import", "tsx", ENTRY_PATH], {
     DATABASE_URL: databaseUrl,
     HOST: "127.0.0.1",
     PORT: "0",

@@ -1,10 +1,9 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { fileURLToPath } from "node:url";
 
 import { expect, onTestFinished } from "vitest";
 
-export type TestProcess = {
+type TestProcess = {
   /** Returns standard output and standard error so far. */
   getOutput(): string;
   /** Waits until the output matches pattern, and returns its first group. */
@@ -14,9 +13,12 @@ export type TestProcess = {
   sendSignal(signal: NodeJS.Signals): void;
 };
 
-/** Runs a TypeScript entry point with variables added to the environment, until the test ends. */
-export function startProcess(entryPoint: URL, variables: NodeJS.ProcessEnv): TestProcess {
-  const child = spawn(process.execPath, ["--import", "tsx", fileURLToPath(entryPoint)], {
+/** Runs Node with variables added to its environment, until the current test ends. */
+export function startNodeProcess(
+  nodeArguments: string[],
+  variables: NodeJS.ProcessEnv,
+): TestProcess {
+  const child = spawn(process.execPath, nodeArguments, {
     env: { ...process.env, ...variables },
   });
   const exitCode = once(child, "close").then(() => child.exitCode);
