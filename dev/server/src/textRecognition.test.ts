@@ -6,6 +6,8 @@ import { describe, expect, it } from "vitest";
 import { getSamplePath } from "./samples/samplePath";
 import { createTextRecognitionRouter } from "./textRecognition";
 
+const LETTER_PATH = getSamplePath("letter-tilted.jpg");
+
 const app = express().use(createTextRecognitionRouter());
 
 async function recognizeImage(image: Sharp): Promise<string> {
@@ -33,18 +35,13 @@ describe("POST /dev/recognize-text", () => {
     expect(text).toContain("Oh no! Are you all right?\nYes, but I can't get into my bank");
   });
 
-  it("reads a tilted letter", async () => {
-    const text = await recognizeImage(sharp(getSamplePath("letter-tilted.jpg")));
-
-    expect(text).toContain("To release your prize you must pay a processing fee of");
-  });
-
-  it("reads a letter on a black table", async () => {
-    const photo = sharp(getSamplePath("letter-tilted.jpg")).extend(300);
-
-    const text = await recognizeImage(photo);
-
-    expect(text).toContain("To release your prize you must pay a processing fee of");
+  it.each([
+    ["tilted to the left", sharp(LETTER_PATH)],
+    ["tilted to the right", sharp(LETTER_PATH).rotate(10, { background: "tan" })],
+    ["on a black table", sharp(LETTER_PATH).extend(300)],
+    ["in dim light", sharp(LETTER_PATH).linear(0.5)],
+  ])("reads a letter %s", async (_description, photo) => {
+    expect(await recognizeImage(photo)).toContain("you must pay a processing fee");
   });
 
   it("returns no text for a blank page", async () => {

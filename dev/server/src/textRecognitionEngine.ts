@@ -12,7 +12,10 @@ const LANGUAGE_DIRECTORY = dirname(createRequire(import.meta.url).resolve(LANGUA
 
 /** Only the width is limited, so that the text of a very long screenshot stays legible. */
 const MAX_WIDTH_PIXELS = 2000;
-const MAX_DARK_BACKGROUND_LEVEL = 64;
+
+/** In dark mode only the text is bright. A letter on a dark table has a far larger bright area. */
+const MIN_BRIGHT_LEVEL = 160;
+const MAX_DARK_MODE_BRIGHT_RATIO = 0.08;
 
 /** Values of Tesseract's thresholding_method. */
 const GLOBAL_THRESHOLD = "0";
@@ -54,8 +57,7 @@ async function convertToGrayscale(imageBytes: Buffer): Promise<Buffer> {
 
 /** Each call has its own worker, so that no thread outlives a request. */
 async function recognizePage(grayscaleImage: Buffer): Promise<Page> {
-  const { dominant } = await sharp(grayscaleImage).stats();
-  const isDarkMode = dominant.g <= MAX_DARK_BACKGROUND_LEVEL;
+  const isDarkMode = await detectDarkMode(grayscaleImage);
   const image = await sharp(grayscaleImage).negate(isDarkMode).toBuffer();
 
   const worker = await createWorker("eng", OEM.LSTM_ONLY, {
@@ -76,6 +78,13 @@ async function recognizePage(grayscaleImage: Buffer): Promise<Page> {
   } finally {
     await worker.terminate();
   }
+}
+
+async function detectDarkMode(grayscaleImage: Buffer): Promise<boolean> {
+  // Normalizing makes the paper in an underexposed photo count as bright.
+  const levels = await sharp(grayscaleImage).normalize({ upper: 100 }).grayscale().raw().toBuffer();
+  const brightCount = levels.reduce((count, level) => count + Number(level >= MIN_BRIGHT_LEVEL), 0);
+  return brightCount / levels.length <= MAX_DARK_MODE_BRIGHT_RATIO;
 }
 
 /** Tesseract reads icons, QR codes and wood grain as short words with a low confidence. */

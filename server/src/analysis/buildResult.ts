@@ -3,12 +3,12 @@ import { MAX_LIST_ITEM_COUNT, type AnalysisResult, type Verdict } from "@scamlig
 import type { AnalysisItem, Assessment } from "./analysisItem";
 import { buildRuleBasedResult } from "./explanation/buildRuleBasedResult";
 import { buildEmergencyStep } from "./explanation/emergencyStep";
+import { getMostSevereVerdict } from "./messages/riskThresholds";
 import { removeUnsafeText } from "./model/guards/removeUnsafeText";
 import type { ModelOutput } from "./model/modelOutput";
 import type { SignalReport } from "./signalReport";
 
 const MIN_LEGIT_CONFIDENCE = 60;
-const VERDICT_SEVERITY: Record<Verdict, number> = { legit: 0, suspicious: 1, scam: 2 };
 
 /** Combines the model's output with report. The item's author may have influenced that output. */
 export function buildResult(
@@ -46,7 +46,7 @@ export function buildResult(
 function selectVerdict(output: ModelOutput, minimumVerdict: Verdict): Verdict {
   const isUncertain = !output.isReadable || output.confidence < MIN_LEGIT_CONFIDENCE;
   const verdict = output.verdict === "legit" && isUncertain ? "suspicious" : output.verdict;
-  return VERDICT_SEVERITY[verdict] >= VERDICT_SEVERITY[minimumVerdict] ? verdict : minimumVerdict;
+  return getMostSevereVerdict([verdict, minimumVerdict]);
 }
 
 function fillEmptyFields(assessment: Assessment, defaults: Assessment): Assessment {

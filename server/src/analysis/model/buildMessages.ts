@@ -1,7 +1,8 @@
-import type { LinkSummary } from "@scamlight/contract";
 import type OpenAI from "openai";
 
 import { getLocaleContacts } from "../explanation/localeContacts";
+import { describeLinkSignals } from "../links/describeLinkSignals";
+import type { LinkReport } from "../links/linkSignal";
 import { SYSTEM_PROMPT } from "./systemPrompt";
 import type { VerdictInput } from "./verdictModel";
 
@@ -40,16 +41,18 @@ function describeFindings({ item, report }: VerdictInput): object {
     minimumVerdict: report.minimumVerdict,
     isEmergency: report.isEmergency,
     channel: report.channel,
-    signals: report.signals.map(({ type, range }) => ({
+    signals: report.signals.map(({ type, range, detail }) => ({
       type,
+      detail,
       quote: range === null ? null : item.text.slice(range.start, range.end),
     })),
-    links: report.links.map(({ summary }) => describeLink(summary)),
+    links: report.links.map(describeLink),
   };
 }
 
-function describeLink({ displayHost, domain, status, brand, source }: LinkSummary): object {
-  return { displayHost, domain, status, brand, source };
+function describeLink(link: LinkReport): object {
+  const { displayHost, domain, status, brand, source } = link.summary;
+  return { displayHost, domain, status, brand, source, warnings: describeLinkSignals(link) };
 }
 
 /** Omits each entry's source, which is a link that the model must not recommend. */

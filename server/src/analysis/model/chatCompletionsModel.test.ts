@@ -85,6 +85,17 @@ describe("the chat completions request", () => {
     expect(otherProvider.requests).toHaveLength(0);
   });
 
+  it("does not follow a redirect", async () => {
+    const otherProvider = await startStubProvider(sendCompletion);
+    const { baseUrl } = await startStubProvider((response) =>
+      response.redirect(307, `${otherProvider.baseUrl}/chat/completions`),
+    );
+
+    await Promise.allSettled([requestVerdict(baseUrl)]);
+
+    expect(otherProvider.requests).toHaveLength(0);
+  });
+
   it("is not logged when OPENAI_LOG is debug", async () => {
     const { baseUrl } = await startStubProvider(sendCompletion);
     const logDebug = vi.spyOn(console, "debug");

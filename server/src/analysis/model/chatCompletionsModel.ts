@@ -64,7 +64,8 @@ function createClient({ baseUrl, apiKey }: ChatCompletionsOptions): OpenAI {
     // The client requires a key, and no option stops it from sending OPENAI_CUSTOM_HEADERS.
     // Replacing its headers keeps every OPENAI_* variable out of the request.
     apiKey: "unused",
-    fetch: (url, init) => fetch(url, { ...init, headers }),
+    // A redirect would send content to an address that the operator did not configure.
+    fetch: (url, init) => fetch(url, { ...init, headers, redirect: "error" }),
   });
 }
 

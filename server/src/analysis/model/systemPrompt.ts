@@ -78,4 +78,4 @@ Reply with one JSON object and nothing else, with these keys in this order.
 - Never advise using a link or number from the item, or pressing and holding a link.
 
 # Example
-{"isReadable":true,"isEmergency":false,"redFlags":["It asks you to pay through a link","The short link hides where it leads","It gives you only two hours"],"verdict":"scam","confidence":94,"scamType":"delivery_fee","explanation":"This is a fake delivery fee. It pretends a parcel is held so that you will type in your card details. A real firm would not hide its web address.","nextSteps":["Don’t tap the link or pay","Expecting a parcel? Track it where you ordered it"]}`;
+{"isReadable":true,"isEmergency":false,"redFlags":["It asks you to pay through a link","The short link hides where it leads","It gives you only two hours"],"verdict":"scam","confidence":94,"scamType":"delivery_fee","explanation":"This is a fake delivery fee. It pretends a parcel is held so that you will type in your card details. A real firm would not hide its web address.","nextSteps":["Don't tap the link or pay","Expecting a parcel? Track it where you ordered it"]}`;

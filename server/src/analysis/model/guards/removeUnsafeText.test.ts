@@ -140,10 +140,10 @@ describe("an explanation", () => {
 });
 
 describe("a red flag", () => {
-  it("may quote a misleading address on a Scam verdict", () => {
-    const output = { ...SCAM_OUTPUT, redFlags: ["paypa1.com is not PayPal’s address"] };
+  it.each(["paypa1.com", "track-889384.app", "203.0.113.9"])("may quote the host %s", (host) => {
+    const redFlags = [`The link goes to ${host}`];
 
-    expect(removeUnsafeText(output).redFlags).toEqual(["paypa1.com is not PayPal’s address"]);
+    expect(removeUnsafeText({ ...SCAM_OUTPUT, redFlags }).redFlags).toEqual(redFlags);
   });
 
   it("is dropped for an unlisted address on a Legit verdict", () => {
@@ -152,8 +152,8 @@ describe("a red flag", () => {
     expect(removeUnsafeText(output).redFlags).toEqual([]);
   });
 
-  it("is dropped for an unlisted phone number", () => {
-    const output = { ...SCAM_OUTPUT, redFlags: ["The real helpline is 07700 900123"] };
+  it.each(["07700 900123", "06.39.98.16.18"])("is dropped for the number %s", (number) => {
+    const output = { ...SCAM_OUTPUT, redFlags: [`The real helpline is ${number}`] };
 
     expect(removeUnsafeText(output).redFlags).toEqual([]);
   });

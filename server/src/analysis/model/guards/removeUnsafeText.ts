@@ -9,6 +9,9 @@ const SAFETY_CLAIM = /\bsafe(ly|r|st)?\b/i;
 /** Zero-width characters and the keycap of a digit emoji, which can split a number or a link. */
 const DECORATIVE_CHARACTERS = /[\p{Default_Ignorable_Code_Point}\p{Enclosing_Mark}]/gu;
 
+const HOSTNAME_OR_IP_ADDRESS =
+  /\b([a-z\d-]+\.)+[a-z]{2,}|(?<![\d.])[1-9]\d{0,2}(\.\d{1,3}){3}(?!\.?\d)/g;
+
 const sentenceSegmenter = new Intl.Segmenter("en", { granularity: "sentence" });
 
 /**
@@ -48,7 +51,7 @@ function isUnsafeAdvice(text: string, verdict: Verdict): boolean {
 function isUnsafeRedFlag(redFlag: string, verdict: Verdict): boolean {
   return verdict === "legit"
     ? isUnsafeAdvice(redFlag, verdict)
-    : containsUnlistedNumber(normalizeCharacters(redFlag));
+    : containsUnlistedNumber(normalizeCharacters(redFlag).replace(HOSTNAME_OR_IP_ADDRESS, ""));
 }
 
 function normalizeCharacters(text: string): string {
