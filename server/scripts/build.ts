@@ -4,11 +4,9 @@ import { build } from "esbuild";
 
 import packageJson from "../package.json";
 
-/** Node cannot import these as they are: one is TypeScript source, and the other is JSON. */
-const INLINED_PACKAGES = ["@scamlight/contract", "email-providers"];
-
+/** The contract is TypeScript source, so it is inlined. Other packages load from node_modules. */
 const externalPackages = Object.keys(packageJson.dependencies).filter(
-  (packageName) => !INLINED_PACKAGES.includes(packageName),
+  (packageName) => packageName !== "@scamlight/contract",
 );
 
 await build({
@@ -18,7 +16,7 @@ await build({
   bundle: true,
   external: externalPackages,
   platform: "node",
-  target: "node20",
+  target: "node20.19",
   format: "esm",
   sourcemap: true,
 });
