@@ -1,11 +1,20 @@
 import type { LinkSummary, Verdict } from "@scamlight/contract";
 
-import { detectLinkSignals, getHostKind } from "./detectLinkSignals";
+import linkWeights from "../../data/links/linkWeights.json" with { type: "json" };
+import { scoreFeatures } from "../classifier/hashedClassifier";
+import { detectLinkSignals } from "./detectLinkSignals";
+import { getHostKind } from "./hostKind";
+import { extractLinkFeatures } from "./linkFeatures";
 import { splitLink, type LinkParts } from "./linkParts";
-import type { LinkReport, LinkSignal, SignalStrength } from "./linkSignal";
+import { isFlagging, type LinkReport, type LinkSignal, type SignalStrength } from "./linkSignal";
 import { discountRecognitionErrors } from "./recognitionErrors";
 import { summarizeLink } from "./summarizeLink";
 import { listQueryLinks, unwrapLink } from "./unwrapLink";
+
+/** Training shifts the classifier's bias so that its threshold is this score. */
+const SUSPICIOUS_SCORE = 0.5;
+/** The score of a link whose address says nothing about its page, such as a short link. */
+const NEUTRAL_SCORE = 0.3;
 
 const STRENGTH_ORDER: SignalStrength[] = ["conclusive", "warning", "hint"];
 const VERDICTS: Record<SignalStrength, Verdict> = {
@@ -17,34 +26,58 @@ const VERDICTS: Record<SignalStrength, Verdict> = {
 /** Judges url from its text alone. It makes no network request. */
 export function analyzeLink(url: URL, source: LinkSummary["source"]): LinkReport {
   const link = findDestination(url);
-  const detectedSignals = detectLinkSignals(link);
-  const signals = (
-    source === "recognized_text"
-      ? discountRecognitionErrors(detectedSignals, link)
-      : detectedSignals
-  ).toSorted((a, b) => STRENGTH_ORDER.indexOf(a.strength) - STRENGTH_ORDER.indexOf(b.strength));
+  const ruleSignals = detectLinkSignals(link);
+  const score =
+    getHostKind(link) === "unlisted"
+      ? scoreFeatures(linkWeights, extractLinkFeatures(link, ruleSignals))
+      : NEUTRAL_SCORE;
+  const learnedSignals: LinkSignal[] =
+    score > SUSPICIOUS_SCORE ? [{ type: "learnedPattern", strength: "warning" }] : [];
+
+  const signals = [
+    ...(source === "recognized_text" ? discountRecognitionErrors(ruleSignals, link) : ruleSignals),
+    ...learnedSignals,
+  ].sort((a, b) => STRENGTH_ORDER.indexOf(a.strength) - STRENGTH_ORDER.indexOf(b.strength));
   const verdict = VERDICTS[signals[0]?.strength ?? "hint"];
   const summary = summarizeLink(link, signals, source);
-  const isOfficial = summary.status === "official";
 
   return {
     summary,
     signals,
     verdict,
-    riskScore: isOfficial ? 0 : { scam: 0.95, suspicious: 0.6, legit: 0.2 }[verdict],
-    confidence: isOfficial ? 95 : { scam: 95, suspicious: 70, legit: 65 }[verdict],
+    ...rateLink(verdict, summary, score),
     minimumVerdict: verdict === "scam" ? "scam" : "legit",
   };
 }
 
+/** Unwraps url. If its query holds a link that the rules flag, that link is the one to judge. */
 function findDestination(url: URL): LinkParts {
   const link = splitLink(unwrapLink(url));
-  const forwardedLink = listQueryLinks(link.url)
-    .map(splitLink)
-    .find(
-      (candidate) =>
-        getHostKind(candidate) === "unlisted" &&
-        detectLinkSignals(candidate).some(({ strength }) => strength !== "hint"),
-    );
-  return forwardedLink ?? link;
+  const flaggedQueryLink = listQueryLinks(link.url).map(splitLink).find(isFlaggedByRules);
+  // A flagged outer link must not be hidden by a milder one in its query.
+  return flaggedQueryLink === undefined || isFlaggedByRules(link) ? link : flaggedQueryLink;
+}
+
+function isFlaggedByRules(link: LinkParts): boolean {
+  return detectLinkSignals(link).some(isFlagging);
+}
+
+/** The verdict selects a band for each value, and the learned score a position within it. */
+function rateLink(
+  verdict: Verdict,
+  { status }: LinkSummary,
+  score: number,
+): Pick<LinkReport, "riskScore" | "confidence"> {
+  if (status === "official") {
+    return { riskScore: 0, confidence: 95 };
+  }
+
+  switch (verdict) {
+    case "scam":
+      return { riskScore: 0.9 + 0.1 * score, confidence: Math.round(90 + 7 * score) };
+    case "suspicious":
+      return { riskScore: 0.5 + 0.35 * score, confidence: Math.round(60 + 20 * score) };
+    case "legit":
+      return { riskScore: score, confidence: Math.round(75 - 30 * score) };
+  }
 }

@@ -1,11 +1,11 @@
-import { HIGH_ABUSE_SUFFIXES } from "../../data/links/suffixes";
+import { STRONG_LURE_WORDS, WEAK_LURE_WORDS } from "../../data/links/lureWords";
 import { VENDOR_DOMAINS } from "../../data/links/userContentHosts";
 import { findBrandMentions, type BrandMention } from "./brandMentions";
 import { findBrandTypos } from "./brandTypos";
 import { splitIntoWords } from "./dictionary";
 import type { LinkParts } from "./linkParts";
 import type { LinkSignal, SignalStrength } from "./linkSignal";
-import { hasStrongLure, isGenericWord, isLureWord } from "./lureWords";
+import { hasStrongLure, isGenericWord } from "./lureWords";
 import { isAscii } from "./skeleton";
 
 /** A mention's points are those of its name plus those of its context. */
@@ -17,7 +17,7 @@ const COPIED_SUFFIX = /^[.-](?:com|gov|co[.-](?:uk|nz|in))(?:[.-]|$)/;
 /** Reports how a host that no listed brand owns uses, disguises or misspells a brand's name. */
 export function detectBrandInHost(link: LinkParts): LinkSignal[] {
   const [best] = [...findBrandMentions(link.chosenText), ...findBrandTypos(link.chosenText)]
-    .map((mention) => ({ mention, points: scoreName(mention) + scoreContext(mention, link) }))
+    .map((mention) => ({ mention, points: scoreMention(mention, link) }))
     .sort(
       (a, b) =>
         b.points - a.points || b.mention.keyword.text.length - a.mention.keyword.text.length,
@@ -33,17 +33,31 @@ export function detectBrandInHost(link: LinkParts): LinkSignal[] {
   ].filter((signal) => signal !== null);
 }
 
+function scoreMention(mention: BrandMention, link: LinkParts): number {
+  const isVendorPage =
+    VENDOR_DOMAINS.has(link.domain ?? "") && link.chosenText.startsWith(`${mention.keyword.text}.`);
+  if (isVendorPage) {
+    return 0;
+  }
+
+  const namePoints = scoreName(mention);
+  // Most sites have a sign-in page, so a path counts only against a name that is already doubtful.
+  const isPathLure = namePoints > 0 && hasStrongLure(link.pathText.split(/[^a-z]+/));
+  return namePoints + scoreContext(mention, link) + (isPathLure ? 1 : 0);
+}
+
 /** Rates from 0 to 4 how surely the mention means the brand rather than something else. */
 function scoreName({ keyword, substitutions, typoRange }: BrandMention): number {
   const { length } = keyword.text;
   if (typoRange !== null) {
-    return length >= 8 ? 3 : length >= 6 ? 2 : 0;
+    // The shorter or more ordinary a name is, the more unrelated names are one edit from it.
+    return length < 6 ? 0 : keyword.isDistinctive ? 3 : 2;
   }
   if (substitutions.length === 0) {
     return keyword.isDistinctive ? 2 : 0;
   }
 
-  // Short names with digits, such as "a1b", are common. Accents in them are too.
+  // Short names with digits or accents, such as "a1b", are common.
   const hasOtherAlphabet = substitutions.some(
     ({ found }) => !isAscii(found.normalize("NFD").charAt(0)),
   );
@@ -55,38 +69,24 @@ function scoreName({ keyword, substitutions, typoRange }: BrandMention): number 
 
 /** Rates how much the rest of the host looks like an attempt to pass for the brand. */
 function scoreContext(mention: BrandMention, link: LinkParts): number {
-  const { chosenText, suffix, isSharedHost } = link;
-  const textAfter = chosenText.slice(mention.range.end);
   // A site's own subdomains, as in "login.name.com", say nothing about its name.
   const contextStart = isInSubdomain(mention, link) ? 0 : getNameStart(link);
-  const words = splitIntoWords(
-    `${chosenText.slice(contextStart, mention.range.start)} ${textAfter}`,
+  const textBefore = link.chosenText.slice(contextStart, mention.range.start);
+  const textAfter = link.chosenText.slice(mention.range.end);
+
+  return (
+    scoreWords(splitIntoWords(`${textBefore} ${textAfter}`)) +
+    (COPIED_SUFFIX.test(textAfter) ? 3 : 0) +
+    (link.isCheapAddress ? 1 : 0)
   );
-  const isCheapAddress = isSharedHost || HIGH_ABUSE_SUFFIXES.has(suffix);
-
-  if (isSpelledExactly(mention) && !isCheapAddress && isLikelyOwnSite(mention, link)) {
-    return -WARNING_POINTS;
-  }
-
-  const copiedSuffixPoints = COPIED_SUFFIX.test(textAfter) ? 3 : 0;
-  return copiedSuffixPoints + scoreWords(words) + (isCheapAddress ? 1 : 0);
 }
 
+/** Gives 2 for each strong lure word. Weak ones give 1, or 2 if the host has no other words. */
 function scoreWords(words: string[]): number {
-  const lureCount = words.filter(isLureWord).length;
-  if (hasStrongLure(words)) {
-    return lureCount >= 2 ? 4 : 2;
-  }
-  return lureCount >= 2 || (lureCount === 1 && words.every(isGenericWord)) ? 2 : lureCount;
-}
-
-/** The directory cannot list every country site of a brand, nor its pages at every vendor. */
-function isLikelyOwnSite(mention: BrandMention, link: LinkParts): boolean {
-  const isCountrySite =
-    link.siteName === mention.keyword.text && /(?:^|\.)[a-z]{2}$/.test(link.suffix);
-  const isVendorPage =
-    VENDOR_DOMAINS.has(link.domain ?? "") && link.chosenText.startsWith(`${mention.keyword.text}.`);
-  return isCountrySite || isVendorPage;
+  const strongCount = words.filter((word) => STRONG_LURE_WORDS.has(word)).length;
+  const hasWeakLure = words.some((word) => WEAK_LURE_WORDS.has(word));
+  const isOnlyWeakLures = strongCount === 0 && hasWeakLure && words.every(isGenericWord);
+  return 2 * strongCount + Number(hasWeakLure) + Number(isOnlyWeakLures);
 }
 
 function getNameStart({ chosenText, siteName }: LinkParts): number {

@@ -35,26 +35,47 @@ export function findBrandMentions(text: string): BrandMention[] {
       }
     }
   }
-  return mentions.filter((mention) => !isCoincidence(mention, text));
+  return mentions
+    .filter((mention) => !isCoincidence(mention, text))
+    .filter(
+      (mention, _index, realMentions) => !realMentions.some((other) => isPartOf(mention, other)),
+    );
+}
+
+/** Returns whether mention lies within a longer name, as "citi" does in "citibank". */
+function isPartOf(mention: BrandMention, other: BrandMention): boolean {
+  return (
+    other.keyword.text.length > mention.keyword.text.length &&
+    other.range.start <= mention.range.start &&
+    other.range.end >= mention.range.end
+  );
 }
 
 /** Returns whether mention is part of other words, as "irs" is in "first". */
 function isCoincidence({ keyword, range, substitutions }: BrandMention, text: string): boolean {
   const spelling = text.slice(range.start, range.end);
-  if (substitutions.length > 0 && isDictionaryWord(spelling)) {
+  const lettersBefore = text.slice(0, range.start).split(/\P{L}/u).at(-1) ?? "";
+  const lettersAfter = text.slice(range.end).split(/\P{L}/u, 1)[0] ?? "";
+  const words = splitIntoWords(lettersBefore + spelling + lettersAfter);
+
+  const isOtherWord = substitutions.length > 0 && isDictionaryWord(spelling);
+  const isInsideWord = words.some((word) => word !== spelling && word.includes(spelling));
+  if (isOtherWord || isInsideWord) {
     return true;
   }
 
-  const lettersBefore = text.slice(0, range.start).split(/\P{L}/u).at(-1) ?? "";
-  const lettersAfter = text.slice(range.end).split(/\P{L}/u, 1)[0] ?? "";
-  const isInsideWord = splitIntoWords(lettersBefore + spelling + lettersAfter).some(
-    (word) => word !== spelling && word.includes(spelling),
-  );
+  const adjacentWords = [splitIntoWords(lettersBefore).at(-1), splitIntoWords(lettersAfter)[0]];
+  if (adjacentWords.every((word) => word === undefined || isGenericWord(word))) {
+    return false;
+  }
+
+  // "columbusbank" contains "usbank", but reads better with its word breaks elsewhere.
+  const wordsAroundMention = [lettersBefore, spelling, lettersAfter].flatMap(splitIntoWords);
+  const hasBetterReading =
+    words.every((word) => word.length >= 3) && words.join() !== wordsAroundMention.join();
   const isUnmistakable =
     keyword.isDistinctive &&
     keyword.text.length >= MIN_UNBOUNDED_KEYWORD_LENGTH &&
     !/[-_.]/.test(spelling);
-  const adjacentWords = [splitIntoWords(lettersBefore).at(-1), splitIntoWords(lettersAfter)[0]];
-  const isBounded = adjacentWords.every((word) => word === undefined || isGenericWord(word));
-  return isInsideWord || !(isUnmistakable || isBounded);
+  return hasBetterReading || !isUnmistakable;
 }

@@ -64,8 +64,17 @@ function isTypo(letters: string, keyword: BrandKeyword): boolean {
     letters.length >= MIN_TYPO_KEYWORD_LENGTH &&
     Math.abs(letters.length - keyword.text.length) <= 1 &&
     getEditDistance(letters, keyword.text).steps === 1 &&
-    !isCompoundWord(letters)
+    !isCompoundWord(letters) &&
+    !hasOtherInitials(letters, keyword)
   );
+}
+
+/** Initials before a word make a different name, not a misspelling: "mebank" is not "mtbank". */
+function hasOtherInitials(letters: string, keyword: BrandKeyword): boolean {
+  return [1, 2, 3].some((initialCount) => {
+    const word = keyword.text.slice(initialCount);
+    return word.length >= 4 && isCommonWord(word) && letters.endsWith(word);
+  });
 }
 
 function collapseRepeats(text: string): string {

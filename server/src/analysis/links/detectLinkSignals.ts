@@ -1,6 +1,7 @@
 import { detectBrandInHost } from "./brandInHost";
 import { detectBrandInPath } from "./brandInPath";
 import { detectDigitsInWord, detectMixedAlphabets } from "./disguisedWords";
+import { getHostKind, type HostKind } from "./hostKind";
 import { detectFalseSuffix, detectGovernmentImitation } from "./imitatedSuffixes";
 import type { LinkParts } from "./linkParts";
 import type { LinkSignal } from "./linkSignal";
@@ -15,15 +16,14 @@ import {
   detectUrlUserinfo,
 } from "./linkStructure";
 import { detectLureWords } from "./lureWords";
-import { detectUserContent, getUserContentKind } from "./userContent";
+import { detectUserContent } from "./userContent";
 
-/** "platform" is a known service that carries other people's content or forwards to it. */
-type HostKind = "official" | "platform" | "unlisted";
 type Detector = (link: LinkParts) => LinkSignal | LinkSignal[] | null;
 
 /** Among signals of equal strength, this order is the order of the red flags. */
 const DETECTORS: Record<HostKind, Detector[]> = {
   official: [detectUrlUserinfo],
+  countrySite: [detectUrlUserinfo, detectProgramDownload, detectSystemDirectory],
   platform: [
     detectUrlUserinfo,
     detectBrandInPath,
@@ -48,13 +48,6 @@ const DETECTORS: Record<HostKind, Detector[]> = {
     detectUnusualPort,
   ],
 };
-
-export function getHostKind(link: LinkParts): HostKind {
-  if (getUserContentKind(link) !== null || detectShortener(link) !== null) {
-    return "platform";
-  }
-  return link.owner !== null || link.isGovernment ? "official" : "unlisted";
-}
 
 /** Runs the rules that apply to link. Returns at most one signal of each type. */
 export function detectLinkSignals(link: LinkParts): LinkSignal[] {

@@ -3,7 +3,7 @@ import { MAX_LIST_ITEM_COUNT } from "@scamlight/contract";
 import type { Brand, BrandCategory } from "../../data/brands";
 import type { Assessment } from "../analysisItem";
 import { describeLinkSignals, USER_CONTENT_CAUTIONS } from "./describeLinkSignals";
-import type { LinkReport } from "./linkSignal";
+import { isFlagging, type LinkReport } from "./linkSignal";
 
 const PAGE_NOT_SEEN = "We did not see the page itself.";
 
@@ -80,7 +80,7 @@ function explainLegit({ summary: { brand, source, status }, signals }: LinkRepor
 }
 
 function listFlaggedSteps({ verdict, signals }: LinkReport): string[] {
-  const brand = signals.find((signal) => signal.strength !== "hint" && signal.brand)?.brand;
+  const brand = signals.find((signal) => isFlagging(signal) && signal.brand !== undefined)?.brand;
   return [
     verdict === "scam" ? "Don't open the link" : "Don't open the link until you know who sent it",
     getContactStep(brand),

@@ -13,8 +13,7 @@ const FALSE_SUFFIX = /(?<=\.)(?:com|org|co[.-]uk)(?=[.-])|(?<=-)(?:com|co-uk)$|^
 
 /** Reports a privately registered host that is written like a government one. */
 export function detectGovernmentImitation(link: LinkParts): LinkSignal | null {
-  const { chosenText, siteName, suffix, isSharedHost } = link;
-  const isCheapAddress = isSharedHost || HIGH_ABUSE_SUFFIXES.has(suffix);
+  const { chosenText, siteName, suffix, isCheapAddress } = link;
   // Many governments, such as Slovenia's at gov.si, have a domain that is not in our list.
   const isUnlistedGovernment = GOVERNMENT_WORDS.includes(siteName) && /\b[a-z]{2}$/.test(suffix);
   if (!/go(?:u?v|b)/.test(chosenText) || (isUnlistedGovernment && !isCheapAddress)) {

@@ -4,7 +4,7 @@ import { parse } from "tldts";
 
 import { findBrandByHostname, type Brand } from "../../data/brands";
 import { listParentDomains } from "../../data/links/parentDomains";
-import { GOVERNMENT_DOMAINS } from "../../data/links/suffixes";
+import { GOVERNMENT_DOMAINS, HIGH_ABUSE_SUFFIXES } from "../../data/links/suffixes";
 import { UNLISTED_HOSTING_DOMAINS } from "../../data/links/userContentHosts";
 
 /** The examples are for https://www.shop.co.uk/A%20B?c */
@@ -27,6 +27,8 @@ export type LinkParts = {
   isIpAddress: boolean;
   /** True if the site is a subdomain of a service that gives one to anyone. */
   isSharedHost: boolean;
+  /** True if the site is on a shared host or under a high-abuse suffix. */
+  isCheapAddress: boolean;
   isGovernment: boolean;
   owner: Brand | null;
 };
@@ -38,13 +40,17 @@ export function splitLink(url: URL): LinkParts {
   const isIpAddress = parsedHost.isIp === true;
   const isGovernment = listParentDomains(hostname).some((name) => GOVERNMENT_DOMAINS.has(name));
 
-  const isOnUnlistedHost =
-    UNLISTED_HOSTING_DOMAINS.has(parsedHost.domain ?? "") &&
-    !["", "www"].includes(parsedHost.subdomain ?? "");
-  const suffix = (isOnUnlistedHost ? parsedHost.domain : parsedHost.publicSuffix) ?? "";
+  const unlistedHost = listParentDomains(hostname.replace(/^www\./, ""))
+    .slice(1)
+    .find((name) => UNLISTED_HOSTING_DOMAINS.has(name));
+  const suffix = unlistedHost ?? parsedHost.publicSuffix ?? "";
   const suffixLabelCount = suffix.split(".").length;
   const chosenLabels = isIpAddress ? [] : displayHost.split(".").slice(0, -suffixLabelCount);
   const domainLabels = hostname.split(".").slice(-suffixLabelCount - 1);
+  const isSharedHost =
+    (unlistedHost !== undefined || parsedHost.isPrivate === true) &&
+    chosenLabels.length > 0 &&
+    !isGovernment;
 
   return {
     url,
@@ -56,11 +62,10 @@ export function splitLink(url: URL): LinkParts {
     siteName: chosenLabels.at(-1) ?? "",
     pathText: decodePercentEscapes(url.pathname + url.search + url.hash).toLowerCase(),
     isIpAddress,
-    isSharedHost:
-      (isOnUnlistedHost || parsedHost.isPrivate === true) &&
-      chosenLabels.length > 0 &&
-      !isGovernment,
+    isSharedHost,
+    isCheapAddress: isSharedHost || HIGH_ABUSE_SUFFIXES.has(suffix),
     isGovernment,
-    owner: findBrandByHostname(hostname),
+    // A brand can rent out subdomains, as Microsoft does under cloudapp.azure.com.
+    owner: isSharedHost ? null : findBrandByHostname(hostname),
   };
 }

@@ -39,3 +39,8 @@ export type LinkReport = {
   /** The verdict that a model may not lower. "legit" sets no minimum. */
   minimumVerdict: Verdict;
 };
+
+/** Returns whether signal by itself makes a link Suspicious or Scam. */
+export function isFlagging({ strength }: LinkSignal): boolean {
+  return strength !== "hint";
+}

@@ -1,5 +1,4 @@
 import { FILLER_WORDS, STRONG_LURE_WORDS, WEAK_LURE_WORDS } from "../../data/links/lureWords";
-import { HIGH_ABUSE_SUFFIXES } from "../../data/links/suffixes";
 import { splitIntoWords } from "./dictionary";
 import type { LinkParts } from "./linkParts";
 import type { LinkSignal } from "./linkSignal";
@@ -21,7 +20,7 @@ export function hasStrongLure(words: string[]): boolean {
  * Reports a site name that is built from lure words, such as "parcel-redelivery-fee".
  * Subdomains are ignored, because "secure.login" is normal there.
  */
-export function detectLureWords({ siteName, suffix, isSharedHost }: LinkParts): LinkSignal | null {
+export function detectLureWords({ siteName, isCheapAddress }: LinkParts): LinkSignal | null {
   const nameWords = splitIntoWords(siteName);
   const words = [...new Set(nameWords.filter(isLureWord))];
   if (!hasStrongLure(words)) {
@@ -29,7 +28,7 @@ export function detectLureWords({ siteName, suffix, isSharedHost }: LinkParts): 
   }
 
   // Honest firms have names such as "securepay" too, so two lure words need a second sign.
-  const hasSecondSign = siteName.includes("-") || isSharedHost || HIGH_ABUSE_SUFFIXES.has(suffix);
+  const hasSecondSign = siteName.includes("-") || isCheapAddress;
   const isWarning = words.length >= (hasSecondSign ? 2 : 3);
   return { type: "lureWords", words, strength: isWarning ? "warning" : "hint" };
 }

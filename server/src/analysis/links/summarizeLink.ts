@@ -1,8 +1,8 @@
 import type { LinkSummary } from "@scamlight/contract";
 
-import { getHostKind } from "./detectLinkSignals";
+import { getHostKind } from "./hostKind";
 import type { LinkParts } from "./linkParts";
-import type { LinkSignal } from "./linkSignal";
+import { isFlagging, type LinkSignal } from "./linkSignal";
 
 const IMITATION_TYPES: LinkSignal["type"][] = ["lookalikeCharacters", "governmentImitation"];
 
@@ -12,7 +12,7 @@ export function summarizeLink(
   signals: LinkSignal[],
   source: LinkSummary["source"],
 ): LinkSummary {
-  const flaggedSignals = signals.filter(({ strength }) => strength !== "hint");
+  const flaggedSignals = signals.filter(isFlagging);
   const status = getStatus(link, flaggedSignals, source);
   const imitatedBrand = flaggedSignals.find((signal) => signal.brand !== undefined)?.brand ?? null;
   const brand = status === "official" ? link.owner : imitatedBrand;

@@ -25,11 +25,13 @@ export const WEAK_LURE_WORDS = new Set(
     bank banking netbanking card cards pay payment payments bill bills fee fees fine fines charge
     transfer etransfer deposit tax benefit benefits bonus gift points promo offer offers winner
     track delivery deliver shipment shipping package order orders missed address depot
-    center centre connect sync info web app mobile
   `),
 );
 
 /** Words that carry no meaning of their own in a web address. */
 export const FILLER_WORDS = new Set(
-  splitWords("my your the get now new e www com net org co gov us usa uk gb ca au nz ie in sg"),
+  splitWords(`
+    my your the get now new e web app mobile info center centre connect sync
+    www com net org co gov us usa uk gb ca au nz ie in sg
+  `),
 );

@@ -15,3 +15,8 @@ export const GOVERNMENT_DOMAINS = new Set(
     /\s+/,
   ),
 );
+
+/** Country domains that are sold to anyone, or are slips for .com, so they imply no local branch. */
+export const OPEN_COUNTRY_SUFFIXES = new Set(
+  "ai cm cn co gg im io la ly me om ru sh so su to tv us ws".split(" "),
+);

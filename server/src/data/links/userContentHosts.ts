@@ -134,9 +134,8 @@ export const PLATFORM_PAGE =
 /** Services that give anyone a subdomain but are not in the Public Suffix List. */
 export const UNLISTED_HOSTING_DOMAINS = new Set(
   `000webhostapp.com glitch.me godaddysites.com jimdofree.com jimdosite.com mystrikingly.com
-   site123.me tilda.ws tumblr.com ukit.me webnode.page weebly.com weeblysite.com wordpress.com`.split(
-    /\s+/,
-  ),
+   site123.me tilda.ws tumblr.com ukit.me webnode.page weebly.com weeblysite.com wordpress.com
+   cloudapp.azure.com`.split(/\s+/),
 );
 
 /** Business services where a company's own pages have its name as their subdomain. */
@@ -145,4 +144,10 @@ export const VENDOR_DOMAINS = new Set(
    okta.com qualtrics.com service-now.com stackexchange.com statuspage.io taleo.net zendesk.com`.split(
     /\s+/,
   ),
+);
+
+/** Shared hosts made for blogs and documentation, where most sites are personal. */
+export const PUBLISHING_HOST_DOMAINS = new Set(
+  `bearblog.dev blogspot.com codeberg.page github.io gitlab.io hashnode.dev hatenablog.com
+   neocities.org readthedocs.io sourceforge.io tumblr.com wordpress.com`.split(/\s+/),
 );

@@ -1,0 +1,29 @@
+import { writeFileSync } from "node:fs";
+
+import { readLinkCorpus } from "./training/linkCorpus";
+import {
+  createLinkExamples,
+  findThreshold,
+  fitLinkClassifier,
+  scoreHeldOut,
+} from "./training/linkTraining";
+import { quantizeWeights } from "./training/logisticRegression";
+
+/** For the rules and the classifier together. It leaves room for sampling error below 2%. */
+const FALSE_ALARM_RATE = 0.018;
+const WEIGHT_STEP = 0.01;
+const OUTPUT_FILE = new URL("../src/data/links/linkWeights.json", import.meta.url);
+
+const [corpusDirectory] = process.argv.slice(2);
+if (corpusDirectory === undefined) {
+  throw new Error("Usage: tsx server/scripts/trainLinkClassifier.ts <corpusDirectory>");
+}
+
+const examples = createLinkExamples(readLinkCorpus(corpusDirectory, "train"));
+const threshold = findThreshold(scoreHeldOut(examples, "fold"), FALSE_ALARM_RATE);
+const classifier = quantizeWeights(fitLinkClassifier(examples), WEIGHT_STEP);
+
+// With the threshold moved into the bias, a score above 0.5 means Suspicious.
+const json = JSON.stringify({ ...classifier, bias: classifier.bias - threshold });
+writeFileSync(OUTPUT_FILE, `${json}\n`);
+console.log(`Trained on ${examples.length} links; wrote ${json.length} bytes.`);
