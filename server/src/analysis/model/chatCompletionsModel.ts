@@ -61,11 +61,16 @@ function createClient({ baseUrl, apiKey }: ChatCompletionsOptions): OpenAI {
     baseURL: baseUrl,
     maxRetries: 0,
     logLevel: "off",
-    // The client requires a key, and no option stops it from sending OPENAI_CUSTOM_HEADERS.
-    // Replacing its headers keeps every OPENAI_* variable out of the request.
+    // The client requires a key, although the request uses only the headers above.
     apiKey: "unused",
-    // A redirect would send content to an address that the operator did not configure.
-    fetch: (url, init) => fetch(url, { ...init, headers, redirect: "error" }),
+    fetch: (url, init) =>
+      fetch(url, {
+        ...init,
+        // The client's own headers include OPENAI_CUSTOM_HEADERS, which no option turns off.
+        headers,
+        // A redirect would send content to an address that the operator did not configure.
+        redirect: "error",
+      }),
   });
 }
 

@@ -95,6 +95,7 @@ describe("a next step", () => {
     "Don’t send ₹1,50,000 or Rs. 25000",
     "No pague los 1.250,00 €",
     "Don’t send the 2500 dollars",
+    "Don’t pay the sum of 1,000.00",
     "Ignore the deadline of 12/03/2027 at 10:30",
     "Ignore the deadline of 2027-03-12",
     "Go to your appointment on January 19, 2027, at 2.15 p.m.",

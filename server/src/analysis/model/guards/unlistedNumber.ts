@@ -13,7 +13,9 @@ const QUANTITY = /([1-9]\d?[ ,.]\d{2,3}[ ,.]\d{3}|[1-9]\d{0,2}[ ,.]?\d{3}|\d{1,3
   .source;
 const CURRENCY_SIGN = /(\p{Sc}|\b(AUD|CAD|EUR|GBP|INR|MXN|NZD|SGD|USD|Rs\.?))/u.source;
 const CURRENCY_NAME = /(dollars|pounds|euros|rupees|pesos|dólares)/.source;
+const AMOUNT_WITHOUT_CURRENCY = /[1-9]\d{0,2},\d{3}\.\d\d/.source;
 const AMOUNTS = [
+  AMOUNT_WITHOUT_CURRENCY,
   `${CURRENCY_SIGN} ?${QUANTITY}`,
   `${QUANTITY} ?(${CURRENCY_SIGN}|${CURRENCY_NAME})`,
 ];
