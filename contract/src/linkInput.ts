@@ -25,8 +25,9 @@ const WEB_SCHEME = /^(https?)(?::[/\\]*|;?\/\/)/i;
 /** Has no dot, so that host:port is not read as a scheme. */
 const OTHER_SCHEME = /^[a-z][a-z\d+-]*:\S/i;
 const SCRIPT_SCHEME = /^(?:javascript|vbscript|data):/i;
-const EMAIL_ADDRESS = /^mailto:|^(?!www\.)[^\s/:@]+@[^\s/@]+$/i;
-const PHONE_NUMBER = /^(?:tel|sms):\S+$|^\+?\d[\d\s().-]{3,22}\d$/i;
+/** Excludes "bank.com@other.example", which is a link with deceptive userinfo. */
+const EMAIL_ADDRESS = /^mailto:|^(?!www\.|[^@]*\.(?:com|gov|co\.uk)@)[^\s/:@]+@[^\s/@]+$/i;
+const PHONE_NUMBER = /^(?:tel|sms):\S+$|^(?!\d+\.\d\d$)\+?\d[\d\s().-]{3,22}\d$/i;
 
 const HOST_AND_PORT = /^(\[[^\]]*\]|[^:]*)(?::(\d*))?$/;
 const DOMAIN_NAME = /^(?:[\w\u00A1-\uFFFF-]+\.)+[a-z\u00A1-\uFFFF][\w\u00A1-\uFFFF-]+\.?$/i;

@@ -50,6 +50,17 @@ function joinWrappedLines(text: string): string {
 
 /** Removes what copying, quoting, defanging or dictating added to a link. */
 export function cleanLinkInput(input: string): string {
+  // Removing one layer can expose another, as in "name[[.]]com".
+  let text = input;
+  let cleanedText = removeOneLayer(text);
+  while (cleanedText !== text) {
+    text = cleanedText;
+    cleanedText = removeOneLayer(text);
+  }
+  return text;
+}
+
+function removeOneLayer(input: string): string {
   const restoredText = LINK_TEXT_REWRITES.reduce(
     (text, { pattern, replacement }) => text.replace(pattern, replacement),
     input,
@@ -58,10 +69,5 @@ export function cleanLinkInput(input: string): string {
     .replace(SPACED_DOT, ".")
     .replace(/ (?:forward )?slash /gi, "/")
     .replace(LABELLED_LINK, "$1");
-  const cleanedText = trimTrailingPunctuation(
-    joinWrappedLines(restoredText).replace(LEADING_PUNCTUATION, ""),
-  );
-
-  // Removing one layer can expose another, as in "[[.]]".
-  return cleanedText === input ? input : cleanLinkInput(cleanedText);
+  return trimTrailingPunctuation(joinWrappedLines(restoredText).replace(LEADING_PUNCTUATION, ""));
 }

@@ -3,14 +3,13 @@ import { writeFileSync } from "node:fs";
 import { readLinkCorpus } from "./training/linkCorpus";
 import {
   createLinkExamples,
+  FALSE_ALARM_RATE,
   findThreshold,
   fitLinkClassifier,
   scoreHeldOut,
 } from "./training/linkTraining";
 import { quantizeWeights } from "./training/logisticRegression";
 
-/** For the rules and the classifier together. It leaves room for sampling error below 2%. */
-const FALSE_ALARM_RATE = 0.018;
 const WEIGHT_STEP = 0.01;
 const OUTPUT_FILE = new URL("../src/data/links/linkWeights.json", import.meta.url);
 

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { readJsonLines } from "../readJsonLines";
 
-export const LINK_CASE_FILES = ["links.jsonl", "linksSecondSet.jsonl"];
+export const LINK_CASE_FILES = ["links.jsonl", "linksSecondSet.jsonl", "linksThirdSet.jsonl"];
 
 const linkCaseSchema = z.object({
   id: z.string(),

@@ -18,6 +18,9 @@ import { trainLogisticRegression, type TrainingExample } from "./logisticRegress
 const TRAINING_OPTIONS = { bucketCount: 262_139, epochCount: 3, learningRate: 0.4 };
 const FOLD_COUNT = 5;
 
+/** For the rules and the classifier together. It leaves room for sampling error below 2%. */
+export const FALSE_ALARM_RATE = 0.018;
+
 type LinkExample = TrainingExample & {
   source: string;
   /** Links of one domain share a fold. */

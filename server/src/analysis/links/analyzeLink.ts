@@ -5,8 +5,8 @@ import { scoreFeatures } from "../classifier/hashedClassifier";
 import { detectLinkSignals } from "./detectLinkSignals";
 import { getHostKind } from "./hostKind";
 import { extractLinkFeatures } from "./linkFeatures";
-import { splitLink, type LinkParts } from "./linkParts";
-import { isFlagging, type LinkReport, type LinkSignal, type SignalStrength } from "./linkSignal";
+import { splitLink } from "./linkParts";
+import type { LinkReport, LinkSignal, SignalStrength } from "./linkSignal";
 import { discountRecognitionErrors } from "./recognitionErrors";
 import { summarizeLink } from "./summarizeLink";
 import { listQueryLinks, unwrapLink } from "./unwrapLink";
@@ -25,7 +25,20 @@ const VERDICTS: Record<SignalStrength, Verdict> = {
 
 /** Judges url from its text alone. It makes no network request. */
 export function analyzeLink(url: URL, source: LinkSummary["source"]): LinkReport {
-  const link = findDestination(url);
+  const destination = unwrapLink(url);
+  const report = analyzeAddress(destination, source);
+
+  // Any site may forward to a link in its query, so such a link must not hide behind a better one.
+  const [forwardedReport] = listQueryLinks(destination)
+    .map((queryLink) => analyzeAddress(queryLink, source))
+    .filter(({ verdict }) => verdict !== "legit" || report.summary.status === "official")
+    .filter(({ riskScore }) => riskScore > report.riskScore)
+    .sort((a, b) => b.riskScore - a.riskScore);
+  return forwardedReport ?? report;
+}
+
+function analyzeAddress(url: URL, source: LinkSummary["source"]): LinkReport {
+  const link = splitLink(url);
   const ruleSignals = detectLinkSignals(link);
   const score =
     getHostKind(link) === "unlisted"
@@ -48,18 +61,6 @@ export function analyzeLink(url: URL, source: LinkSummary["source"]): LinkReport
     ...rateLink(verdict, summary, score),
     minimumVerdict: verdict === "scam" ? "scam" : "legit",
   };
-}
-
-/** Unwraps url. If its query holds a link that the rules flag, that link is the one to judge. */
-function findDestination(url: URL): LinkParts {
-  const link = splitLink(unwrapLink(url));
-  const flaggedQueryLink = listQueryLinks(link.url).map(splitLink).find(isFlaggedByRules);
-  // A flagged outer link must not be hidden by a milder one in its query.
-  return flaggedQueryLink === undefined || isFlaggedByRules(link) ? link : flaggedQueryLink;
-}
-
-function isFlaggedByRules(link: LinkParts): boolean {
-  return detectLinkSignals(link).some(isFlagging);
 }
 
 /** The verdict selects a band for each value, and the learned score a position within it. */

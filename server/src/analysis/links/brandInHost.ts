@@ -1,5 +1,6 @@
 import { STRONG_LURE_WORDS, WEAK_LURE_WORDS } from "../../data/links/lureWords";
 import { VENDOR_DOMAINS } from "../../data/links/userContentHosts";
+import { MIN_KEYWORD_LENGTH, type BrandKeyword } from "./brandKeywords";
 import { findBrandMentions, type BrandMention } from "./brandMentions";
 import { findBrandTypos } from "./brandTypos";
 import { splitIntoWords } from "./dictionary";
@@ -12,7 +13,9 @@ import { isAscii } from "./skeleton";
 const CONCLUSIVE_POINTS = 4;
 const WARNING_POINTS = 2;
 
-const COPIED_SUFFIX = /^[.-](?:com|gov|co[.-](?:uk|nz|in))(?:[.-]|$)/;
+/** A real address's ending, directly after the brand's name. */
+const COPIED_SUFFIX = /^(?:\.com|[.-]govt?|[.-]co[.-](?:uk|nz|in))(?:[.-]|$)/;
+const MISTYPED_COM_SUFFIXES = ["co", "cm", "om"];
 
 /** Reports how a host that no listed brand owns uses, disguises or misspells a brand's name. */
 export function detectBrandInHost(link: LinkParts): LinkSignal[] {
@@ -40,31 +43,46 @@ function scoreMention(mention: BrandMention, link: LinkParts): number {
     return 0;
   }
 
-  const namePoints = scoreName(mention);
-  // Most sites have a sign-in page, so a path counts only against a name that is already doubtful.
-  const isPathLure = namePoints > 0 && hasStrongLure(link.pathText.split(/[^a-z]+/));
-  return namePoints + scoreContext(mention, link) + (isPathLure ? 1 : 0);
+  const points = scoreName(mention) + scoreContext(mention, link);
+  // Most sites have a sign-in page, including a brand's own unlisted ones, such as "brandcard.com".
+  const couldBeOwnSite =
+    isSpelledExactly(mention) && !isInSubdomain(mention, link) && !link.isCheapAddress;
+  const isPathLure =
+    points >= WARNING_POINTS && !couldBeOwnSite && hasStrongLure(link.pathText.split(/[^a-z]+/));
+  return isPathLure ? points + 1 : points;
+}
+
+/** The shorter or more ordinary a name is, the more unrelated names are one edit from it. */
+function scoreTypo({ text, kind }: BrandKeyword): number {
+  const isDistinctive = kind === "distinctive";
+  if (text.length < 6) {
+    return isDistinctive ? 1 : 0;
+  }
+  if (!isDistinctive) {
+    return 2;
+  }
+  return text.length < 9 ? 3 : 4;
 }
 
 /** Rates from 0 to 4 how surely the mention means the brand rather than something else. */
 function scoreName({ keyword, substitutions, typoRange }: BrandMention): number {
   const { length } = keyword.text;
   if (typoRange !== null) {
-    // The shorter or more ordinary a name is, the more unrelated names are one edit from it.
-    return length < 6 ? 0 : keyword.isDistinctive ? 3 : 2;
+    return scoreTypo(keyword);
   }
   if (substitutions.length === 0) {
-    return keyword.isDistinctive ? 2 : 0;
+    return keyword.kind === "distinctive" ? 2 : 0;
   }
 
-  // Short names with digits or accents, such as "a1b", are common.
+  // Short names often differ by one similar character, as "a1b" and "qmail" do.
   const hasOtherAlphabet = substitutions.some(
     ({ found }) => !isAscii(found.normalize("NFD").charAt(0)),
   );
-  if (length >= 5 || hasOtherAlphabet) {
+  const hasDigit = substitutions.some(({ found }) => /\d/.test(found));
+  if (hasOtherAlphabet || length >= (hasDigit ? 5 : 6)) {
     return 4;
   }
-  return length === 4 ? 2 : 1;
+  return length > MIN_KEYWORD_LENGTH ? 2 : 1;
 }
 
 /** Rates how much the rest of the host looks like an attempt to pass for the brand. */
@@ -73,10 +91,14 @@ function scoreContext(mention: BrandMention, link: LinkParts): number {
   const contextStart = isInSubdomain(mention, link) ? 0 : getNameStart(link);
   const textBefore = link.chosenText.slice(contextStart, mention.range.start);
   const textAfter = link.chosenText.slice(mention.range.end);
+  const isMistypedCom =
+    MISTYPED_COM_SUFFIXES.includes(link.suffix) &&
+    mention.keyword.brand.domains.includes(`${link.siteName}.com`);
 
   return (
     scoreWords(splitIntoWords(`${textBefore} ${textAfter}`)) +
-    (COPIED_SUFFIX.test(textAfter) ? 3 : 0) +
+    (COPIED_SUFFIX.test(textAfter) ? 4 : 0) +
+    (isMistypedCom ? 2 : 0) +
     (link.isCheapAddress ? 1 : 0)
   );
 }

@@ -8,13 +8,18 @@ import { getUserContentKind } from "./userContent";
 const MAX_SEGMENT_COUNT = 10;
 /** Longer segments are article titles or random ids. */
 const MAX_SEGMENT_LENGTH = 50;
+const ARTICLE_PATH = /\/(?:20\d\d|news|blogs?|articles?|wiki|docs|guides?|questions|topics?)\//;
 
 /**
  * Reports a page that is named after a brand, such as /paypal/login or /view/paypal-verify.
- * An article about a brand has other words in its segment, so it is not reported.
+ * An article about a brand is not reported: it has other words in its title, or a typical path.
  */
 export function detectBrandInPath(link: LinkParts): LinkSignal | null {
   const [path = ""] = link.pathText.split(/[?#]/, 1);
+  if (ARTICLE_PATH.test(path)) {
+    return null;
+  }
+
   const segments = path
     .replace(/\.(?:html?|php|aspx?)$/, "")
     .split("/", MAX_SEGMENT_COUNT)
@@ -27,7 +32,8 @@ export function detectBrandInPath(link: LinkParts): LinkSignal | null {
         `${segment.slice(0, range.start)} ${segment.slice(range.end)}`,
       );
       const isPageName =
-        otherWords.every(isGenericWord) && (keyword.isDistinctive || hasStrongLure(otherWords));
+        otherWords.every(isGenericWord) &&
+        (keyword.kind === "distinctive" || hasStrongLure(otherWords));
       if (!isPageName) {
         continue;
       }

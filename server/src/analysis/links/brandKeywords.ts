@@ -2,6 +2,7 @@ import { getDomainWithoutSuffix } from "tldts";
 
 import { BRANDS, type Brand } from "../../data/brands";
 import { isDictionaryWord } from "./dictionary";
+import { isGenericWord } from "./lureWords";
 import { createSkeleton } from "./skeleton";
 
 /** A brand's name as it is written in a web address, such as "wellsfargo". */
@@ -9,33 +10,54 @@ export type BrandKeyword = {
   text: string;
   skeleton: string;
   brand: Brand;
-  /** False if unrelated sites use the same text, as they do "apple" and most abbreviations. */
-  isDistinctive: boolean;
+  /**
+   * distinctive: only the brand uses the text, as with "paypal".
+   * ambiguous: unrelated sites use it too, as with "apple" and most abbreviations.
+   * generic: a word that only the brand's domain uses, as with "canada". It counts only if altered.
+   */
+  kind: "distinctive" | "ambiguous" | "generic";
 };
 
 export const MIN_KEYWORD_LENGTH = 3;
+/** Shorter domain names are mostly short links, such as "spoti.fi". */
+const MIN_DOMAIN_KEYWORD_LENGTH = 6;
 
-function createKeyword(name: string, brand: Brand, isOrdinaryWord: boolean): BrandKeyword {
+function createKeyword(name: string, brand: Brand, kind: BrandKeyword["kind"]): BrandKeyword {
   const text = name
     .normalize("NFD")
     .toLowerCase()
     .replace(/[^a-z\d]/g, "");
-  const isDistinctive = !isOrdinaryWord && text.length > MIN_KEYWORD_LENGTH;
-  return { text, skeleton: createSkeleton(text).text, brand, isDistinctive };
+  const isAbbreviation = text.length <= MIN_KEYWORD_LENGTH;
+  return {
+    text,
+    skeleton: createSkeleton(text).text,
+    brand,
+    kind: isAbbreviation ? "ambiguous" : kind,
+  };
 }
 
-function listKeywords(brand: Brand): BrandKeyword[] {
-  const siteName = getDomainWithoutSuffix(brand.domains[0]) ?? "";
-  const otherNames = [...(brand.aliases ?? []), ...(isDictionaryWord(siteName) ? [] : [siteName])];
+function listNameKeywords(brand: Brand): BrandKeyword[] {
   return [
-    createKeyword(brand.name, brand, brand.isOrdinaryWord === true),
-    ...otherNames.map((name) => createKeyword(name, brand, false)),
+    createKeyword(brand.name, brand, brand.isOrdinaryWord ? "ambiguous" : "distinctive"),
+    ...(brand.aliases ?? []).map((alias) => createKeyword(alias, brand, "distinctive")),
   ];
 }
 
-export const BRAND_KEYWORDS = BRANDS.flatMap(listKeywords).filter(
+function listDomainKeywords(brand: Brand): BrandKeyword[] {
+  return brand.domains
+    .map((domain) => getDomainWithoutSuffix(domain) ?? "")
+    .filter((name) => name.length >= MIN_DOMAIN_KEYWORD_LENGTH)
+    .map((name) => createKeyword(name, brand, isDictionaryWord(name) ? "generic" : "distinctive"));
+}
+
+/** Where keywords have the same text, the first is kept. */
+const BRAND_KEYWORDS = [
+  ...BRANDS.flatMap(listNameKeywords),
+  ...BRANDS.flatMap(listDomainKeywords),
+].filter(
   ({ text }, index, keywords) =>
     text.length >= MIN_KEYWORD_LENGTH &&
+    !isGenericWord(text) &&
     keywords.findIndex((keyword) => keyword.text === text) === index,
 );
 

@@ -58,7 +58,8 @@ function isCoincidence({ keyword, range, substitutions }: BrandMention, text: st
   const lettersAfter = text.slice(range.end).split(/\P{L}/u, 1)[0] ?? "";
   const words = splitIntoWords(lettersBefore + spelling + lettersAfter);
 
-  const isOtherWord = substitutions.length > 0 && isDictionaryWord(spelling);
+  const isOtherWord =
+    substitutions.length > 0 ? isDictionaryWord(spelling) : keyword.kind === "generic";
   const isInsideWord = words.some((word) => word !== spelling && word.includes(spelling));
   if (isOtherWord || isInsideWord) {
     return true;
@@ -74,7 +75,7 @@ function isCoincidence({ keyword, range, substitutions }: BrandMention, text: st
   const hasBetterReading =
     words.every((word) => word.length >= 3) && words.join() !== wordsAroundMention.join();
   const isUnmistakable =
-    keyword.isDistinctive &&
+    keyword.kind === "distinctive" &&
     keyword.text.length >= MIN_UNBOUNDED_KEYWORD_LENGTH &&
     !/[-_.]/.test(spelling);
   return hasBetterReading || !isUnmistakable;

@@ -8,6 +8,8 @@ import { isLureWord } from "./lureWords";
 
 /** Nearly every shorter name is one edit from an unrelated one. */
 const MIN_TYPO_KEYWORD_LENGTH = 5;
+/** Initials followed by a line of business. */
+const INITIALS_NAME = /^.{1,3}(bank|post|pass|mobile|cloud|mail|card)$/;
 
 /** One edit leaves the first two or the last two letters of a keyword unchanged. */
 function listEnds(text: string): string[] {
@@ -71,10 +73,8 @@ function isTypo(letters: string, keyword: BrandKeyword): boolean {
 
 /** Initials before a word make a different name, not a misspelling: "mebank" is not "mtbank". */
 function hasOtherInitials(letters: string, keyword: BrandKeyword): boolean {
-  return [1, 2, 3].some((initialCount) => {
-    const word = keyword.text.slice(initialCount);
-    return word.length >= 4 && isCommonWord(word) && letters.endsWith(word);
-  });
+  const word = INITIALS_NAME.exec(keyword.text)?.[1];
+  return word !== undefined && letters.endsWith(word);
 }
 
 function collapseRepeats(text: string): string {
@@ -84,8 +84,11 @@ function collapseRepeats(text: string): string {
 /** Returns whether letters read as a name of their own, as "facelook" and "coincase" do. */
 function isCompoundWord(letters: string): boolean {
   const words = splitIntoWords(letters);
+  // Long text splits into three-letter words by chance.
+  const minWordLength = letters.length <= 6 ? 3 : 4;
   return (
-    words.join("") === letters && words.every((word) => word.length >= 3 && isCommonWord(word))
+    words.join("") === letters &&
+    words.every((word) => word.length >= minWordLength && isCommonWord(word))
   );
 }
 

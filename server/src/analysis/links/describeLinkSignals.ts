@@ -20,7 +20,10 @@ export function describeLinkSignals({ signals, summary, verdict }: LinkReport): 
   if (verdict === "legit") {
     return [];
   }
-  return [...new Set(signals.flatMap((signal) => describeSignal(signal, summary)))];
+  // A brand's own name can contain lure words, as PayPal contains "pay".
+  return signals
+    .filter(({ type }) => type !== "lureWords" || summary.brand === null)
+    .flatMap((signal) => describeSignal(signal, summary));
 }
 
 function describeSignal(signal: LinkSignal, summary: LinkSummary): string | string[] {

@@ -41,7 +41,7 @@ function explainScam({ summary: { brand }, signals }: LinkReport): string {
   }
   return signals[0]?.type === "governmentImitation"
     ? `This link pretends to go to a government site. It does not. ${purpose}`
-    : `This web address is made to trick the eye. It does not go where it seems to. ${purpose}`;
+    : `This web address is made to trick the eye. ${purpose}`;
 }
 
 function explainSuspicious({ summary: { brand, source, status }, signals }: LinkReport): string {

@@ -1,7 +1,7 @@
-import { getDomainWithoutSuffix } from "tldts";
+import { parse } from "tldts";
 
 import { BRANDS } from "../../data/brands";
-import { HIGH_ABUSE_SUFFIXES, OPEN_COUNTRY_SUFFIXES } from "../../data/links/suffixes";
+import { OPEN_COUNTRY_SUFFIXES } from "../../data/links/suffixes";
 import type { LinkParts } from "./linkParts";
 import { detectShortener } from "./linkStructure";
 import { getUserContentKind } from "./userContent";
@@ -14,17 +14,17 @@ import { getUserContentKind } from "./userContent";
  */
 export type HostKind = "official" | "platform" | "countrySite" | "unlisted";
 
-const MIN_LISTED_COUNTRY_SITE_COUNT = 4;
 const COUNTRY_SUFFIX = /^(?:com?\.)?[a-z]{2}$/;
 
-/** Site names that a brand is known to register country by country. */
+/** Site names that a brand lists both under .com and under a country's suffix. */
 const MULTINATIONAL_NAMES = new Set(
-  BRANDS.flatMap(({ domains }) => {
-    const names = domains.map((domain) => getDomainWithoutSuffix(domain));
-    return names.filter(
-      (name) => names.filter((other) => other === name).length >= MIN_LISTED_COUNTRY_SITE_COUNT,
-    );
-  }),
+  BRANDS.flatMap(({ domains }) =>
+    domains
+      .map((domain) => parse(domain))
+      .filter(({ publicSuffix }) => COUNTRY_SUFFIX.test(publicSuffix ?? ""))
+      .map(({ domainWithoutSuffix }) => domainWithoutSuffix)
+      .filter((name) => domains.includes(`${name}.com`)),
+  ),
 );
 
 export function getHostKind(link: LinkParts): HostKind {
@@ -37,10 +37,11 @@ export function getHostKind(link: LinkParts): HostKind {
   return isCountrySite(link) ? "countrySite" : "unlisted";
 }
 
-function isCountrySite({ chosenText, suffix, isSharedHost }: LinkParts): boolean {
+function isCountrySite({ siteName, suffix, isCheapAddress }: LinkParts): boolean {
   return (
-    MULTINATIONAL_NAMES.has(chosenText.replace(/^www\./, "")) &&
+    MULTINATIONAL_NAMES.has(siteName) &&
     COUNTRY_SUFFIX.test(suffix) &&
-    !(isSharedHost || HIGH_ABUSE_SUFFIXES.has(suffix) || OPEN_COUNTRY_SUFFIXES.has(suffix))
+    !isCheapAddress &&
+    !OPEN_COUNTRY_SUFFIXES.has(suffix)
   );
 }

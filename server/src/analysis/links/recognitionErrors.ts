@@ -1,39 +1,42 @@
 import getEditDistance from "damerau-levenshtein";
 
-import { BRANDS } from "../../data/brands";
+import { listParentDomains } from "../../data/links/parentDomains";
+import { GOVERNMENT_DOMAINS } from "../../data/links/suffixes";
 import type { LinkParts } from "./linkParts";
 import type { LinkSignal } from "./linkSignal";
 import { createSkeleton } from "./skeleton";
 
-const OFFICIAL_SKELETONS = BRANDS.flatMap(({ domains }) =>
-  domains.filter((domain) => domain.includes(".")).map((domain) => createSkeleton(domain).text),
-);
-
-/** Returns whether misread characters or one edit could have made link's host from a listed one. */
-function isNearOfficialHost({ displayHost }: LinkParts): boolean {
-  // A dot can be misread as a hyphen or lost, so any trailing run of parts may be the domain.
-  const parts = displayHost.replace(/^www/, "").split(/[.-]/);
-  return parts
-    .map((_part, index) => createSkeleton(parts.slice(index).join("")).text)
-    .some((skeleton, index) =>
-      OFFICIAL_SKELETONS.some((officialSkeleton) => {
-        const followsHyphen = displayHost.at(-parts.slice(index).join(".").length - 1) === "-";
-        const maxEditCount = followsHyphen ? 0 : 1;
-        return (
-          Math.abs(skeleton.length - officialSkeleton.length) <= maxEditCount &&
-          getEditDistance(skeleton, officialSkeleton).steps <= maxEditCount
-        );
-      }),
-    );
-}
-
 /** Lowers to a warning each conclusive signal that an error of text recognition could explain. */
 export function discountRecognitionErrors(signals: LinkSignal[], link: LinkParts): LinkSignal[] {
-  return signals.map((signal) => {
-    const isAboutSpelling =
-      signal.type === "lookalikeCharacters" || signal.type === "misspelledBrand";
-    const isDoubtful =
-      signal.strength === "conclusive" && (isAboutSpelling || isNearOfficialHost(link));
-    return isDoubtful ? { ...signal, strength: "warning" } : signal;
-  });
+  return signals.map((signal) =>
+    signal.strength === "conclusive" && isPossibleMisreading(signal, link)
+      ? { ...signal, strength: "warning" }
+      : signal,
+  );
+}
+
+function isPossibleMisreading({ type, brand }: LinkSignal, link: LinkParts): boolean {
+  if (type === "lookalikeCharacters" || type === "misspelledBrand") {
+    return true;
+  }
+
+  const governmentDomains = [...GOVERNMENT_DOMAINS].filter((domain) => domain.includes("."));
+  return [...(brand?.domains ?? []), ...governmentDomains].some((domain) =>
+    isNearDomain(link, domain),
+  );
+}
+
+function isNearDomain({ displayHost, chosenText }: LinkParts, realDomain: string): boolean {
+  // "name.com/us" can be misread as "name.com.us".
+  const hasMisreadSlash = listParentDomains(chosenText).includes(realDomain);
+  // "secure.name.com" can be misread as "secure-name.com", "securename.com" or "secure.narne.com".
+  const hasMisreadCharacters = createSkeleton(displayHost).text.endsWith(
+    createSkeleton(realDomain).text,
+  );
+  const hasOneEdit = listParentDomains(displayHost).some(
+    (domain) =>
+      Math.abs(domain.length - realDomain.length) <= 1 &&
+      getEditDistance(domain, realDomain).steps <= 1,
+  );
+  return hasMisreadSlash || hasMisreadCharacters || hasOneEdit;
 }

@@ -7,6 +7,11 @@ const PADDING = "\0";
 const SPOKEN_REWRITES = [
   {
     pattern:
+      /(?<=\w) (?:dash|hyphen) (?=(?:\w{1,63} (?:dash|hyphen) ){0,3}\w{1,63}(?: dot |\.\w))/gi,
+    replacement: "-",
+  },
+  {
+    pattern:
       /(?<=\w)(?<!\b(?:the|a))(?: dot | \. ?)(?=(?:[\w-]{1,63}(?: dot | \. ?|\.)){0,3}(?:com|net|org|gov|info|co|uk|au|nz|ca|ie|sg|io|ly|xyz)\b)/gi,
     replacement: ".",
   },

@@ -1,5 +1,7 @@
 import type { LinkSummary } from "@scamlight/contract";
 
+import type { Brand } from "../../data/brands";
+import { GOVERNMENT_DOMAINS } from "../../data/links/suffixes";
 import { getHostKind } from "./hostKind";
 import type { LinkParts } from "./linkParts";
 import { isFlagging, type LinkSignal } from "./linkSignal";
@@ -15,7 +17,7 @@ export function summarizeLink(
   const flaggedSignals = signals.filter(isFlagging);
   const status = getStatus(link, flaggedSignals, source);
   const imitatedBrand = flaggedSignals.find((signal) => signal.brand !== undefined)?.brand ?? null;
-  const brand = status === "official" ? link.owner : imitatedBrand;
+  const brand = status === "official" ? getNamedOwner(link) : imitatedBrand;
 
   return {
     domain: link.domain,
@@ -25,6 +27,15 @@ export function summarizeLink(
     brand: brand === null ? null : { name: brand.name, domain: brand.domains[0] },
     source,
   };
+}
+
+/** A council at name.gov.uk is official, but it is not GOV.UK. */
+function getNamedOwner({ owner, hostname }: LinkParts): Brand | null {
+  const isOtherPublicBody =
+    owner !== null &&
+    GOVERNMENT_DOMAINS.has(owner.domains[0]) &&
+    !owner.domains.includes(hostname.replace(/^www\./, ""));
+  return isOtherPublicBody ? null : owner;
 }
 
 function getStatus(

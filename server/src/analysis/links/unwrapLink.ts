@@ -4,6 +4,7 @@ import { findBrandByHostname } from "../../data/brands";
 import { parseLink } from "./parseLink";
 
 const MAX_WRAPPER_DEPTH = 10;
+const MAX_QUERY_LINK_COUNT = 5;
 
 /** location matches the hostname, without "www.", followed by the path. */
 type Wrapper = { location: RegExp; readDestination: (url: URL) => string | undefined };
@@ -93,10 +94,11 @@ export function unwrapLink(url: URL, remainingDepth = MAX_WRAPPER_DEPTH): URL {
   return destination === null ? url : unwrapLink(destination, remainingDepth - 1);
 }
 
-/** Returns the links in url's query. Any site may forward to one, whether or not it means to. */
+/** Returns the first links among the values of url's query, unwrapped. */
 export function listQueryLinks(url: URL): URL[] {
   return Array.from(url.searchParams.values())
     .filter((value) => /^(?:https?:)?\/\//i.test(value))
+    .slice(0, MAX_QUERY_LINK_COUNT)
     .flatMap((value) => parseLink(value) ?? [])
     .map((link) => unwrapLink(link));
 }

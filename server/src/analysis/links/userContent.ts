@@ -6,9 +6,12 @@ import {
 } from "../../data/links/userContentHosts";
 import type { LinkParts } from "./linkParts";
 import type { LinkSignal } from "./linkSignal";
+import { hasStrongLure } from "./lureWords";
 
 /** Kinds whose purpose is to send details, messages or money to someone whom the link does not name. */
 const SOLICITING_KINDS: UserContentKind[] = ["form", "chat", "payment"];
+
+const UPLOADED_PAGE = /^\/ipfs\/|\.html?$/i;
 
 const LOCATIONS = USER_CONTENT_LOCATIONS.flatMap(({ kind, locations }) =>
   locations.map((location) => {
@@ -33,9 +36,12 @@ export function detectUserContent(link: LinkParts): LinkSignal | null {
   if (kind === null) {
     return null;
   }
-  return {
-    type: "userContent",
-    kind,
-    strength: SOLICITING_KINDS.includes(kind) ? "warning" : "hint",
-  };
+
+  // A page uploaded to file storage, or named for signing in, is seldom a personal site.
+  const isDoubtfulSite =
+    kind === "site" &&
+    (UPLOADED_PAGE.test(link.url.pathname) ||
+      hasStrongLure(link.url.pathname.toLowerCase().split(/[^a-z]+/)));
+  const isWarning = isDoubtfulSite || SOLICITING_KINDS.includes(kind);
+  return { type: "userContent", kind, strength: isWarning ? "warning" : "hint" };
 }

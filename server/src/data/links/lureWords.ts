@@ -24,7 +24,7 @@ export const WEAK_LURE_WORDS = new Set(
     cancel renew subscription membership device protect protection identity sign mail webmail
     bank banking netbanking card cards pay payment payments bill bills fee fees fine fines charge
     transfer etransfer deposit tax benefit benefits bonus gift points promo offer offers winner
-    track delivery deliver shipment shipping package order orders missed address depot
+    track delivery deliver shipment shipping package order orders return returns missed address depot
   `),
 );
 
