@@ -22,3 +22,4 @@ require("react-native-reanimated").setUpTests();
 jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
   require("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
 );
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));

@@ -20,7 +20,7 @@ export type CountryContacts = {
   /** carrier is present where only that carrier's customers can use the number. */
   textForwarding?: { phoneNumber: string; carrier?: string; source: string };
   emailForwarding?: { emailAddress: string; source: string };
-  /** name completes the sentence "Report it to …". */
+  /** name completes the sentence "Tell …". */
   reportingBody: OrganizationContact;
   identityHelp?: OrganizationContact;
 };

@@ -6,7 +6,7 @@ import {
 } from "@scamlight/contract";
 import { z } from "zod";
 
-import { createSnippet } from "./snippet";
+import { createSnippet, skipHeaderLines } from "./snippet";
 
 export type ImageInputType = Extract<InputType, "screenshot" | "photo">;
 export type TextInputType = Exclude<InputType, ImageInputType>;
@@ -72,11 +72,10 @@ export function createPendingCheck(
   { checkId, inputType, text }: Submission,
   now: Date,
 ): PendingCheck {
-  const visibleText = inputType === "link" ? text?.replace(/^https?:\/\//i, "") : text;
   return {
     id: checkId,
     inputType,
-    snippet: createSnippet(visibleText ?? ""),
+    snippet: createSnippet(getSnippetSource(inputType, text ?? "")),
     thumbnailPath: isImageInputType(inputType) ? getThumbnailPath(checkId) : null,
     createdAt: now.toISOString(),
     status: "pending",
@@ -92,4 +91,11 @@ export function completeCheck(check: PendingCheck, result: AnalysisResult): Done
 
 export function failCheck(check: PendingCheck, errorCode: string): FailedCheck {
   return { ...check, status: "failed", errorCode };
+}
+
+function getSnippetSource(inputType: InputType, text: string): string {
+  if (inputType === "link") {
+    return text.replace(/^https?:\/\//i, "");
+  }
+  return isImageInputType(inputType) ? skipHeaderLines(text) : text;
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import BackButton from "../components/BackButton";
 import Button from "../components/Button";
@@ -10,6 +11,7 @@ import ScreenTitle from "../components/ScreenTitle";
 import { INCIDENTS, type Incident } from "../data/recoverySteps";
 import type { ScreenProps } from "../navigation/routes";
 import { recordEvent } from "../store/analyticsStore";
+import { spacing } from "../theme/tokens";
 
 export default function HelpScreen({ navigation }: ScreenProps<"Help">) {
   const { t } = useTranslation();
@@ -43,14 +45,20 @@ export default function HelpScreen({ navigation }: ScreenProps<"Help">) {
         title={t("help.liveCall")}
         onPress={() => navigation.navigate("LiveCall")}
       />
-      {INCIDENTS.map((incident) => (
-        <IncidentOption
-          key={incident}
-          incident={incident}
-          isSelected={incidents.includes(incident)}
-          onToggle={() => toggleIncident(incident)}
-        />
-      ))}
+      <View style={styles.options}>
+        {INCIDENTS.map((incident) => (
+          <IncidentOption
+            key={incident}
+            incident={incident}
+            isSelected={incidents.includes(incident)}
+            onToggle={() => toggleIncident(incident)}
+          />
+        ))}
+      </View>
     </ScreenContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.small },
+});

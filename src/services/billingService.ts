@@ -20,7 +20,7 @@ export type PlanOffer = {
 };
 
 /** "unconfirmed" means paid but not yet recorded; `submitUnfinishedPurchases` completes it. */
-export type PurchaseOutcome =
+type PurchaseOutcome =
   | { status: "purchased"; entitlement: Entitlement }
   | { status: "canceled" | "pending" | "unconfirmed" | "failed" };
 

@@ -13,11 +13,11 @@ export default function RecoveryStepCard({ step, index }: RecoveryStepCardProps)
   const { t } = useTranslation();
   const { contacts } = useRegion();
   const stepContact = contacts === null ? null : getStepContact(step, contacts, t);
-  const detail = t(`recovery.steps.${step}.detail`);
 
   return (
     <StepCard index={index} title={t(`recovery.steps.${step}.title`)}>
-      <Typography>{stepContact === null ? detail : `${detail} ${stepContact.sentence}`}</Typography>
+      <Typography>{t(`recovery.steps.${step}.detail`)}</Typography>
+      {stepContact !== null && <Typography>{stepContact.sentence}</Typography>}
       {stepContact?.phoneNumber !== undefined && (
         <CallButton
           variant={index === 0 ? "filled" : "tinted"}

@@ -12,7 +12,7 @@ export default function WelcomeIllustration() {
         d="M251 124-1800-710V380H-120L251 163a44 44 0 0 1 0-39z"
         fill={illustrationColors.yellow}
       />
-      <Lighthouse x={292} y={142} scale={1.76} />
+      <Lighthouse x={292} y={142} scale={1.82} />
       <MessageBubble x={24} y={73} verdict="scam" />
       <MessageBubble x={50} y={143} verdict="suspicious" />
       <MessageBubble x={24} y={213} verdict="legit" />

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRegion } from "../../hooks/useRegion";
-import type { DoneCheck } from "../../lib/check";
+import { isImageInputType, type DoneCheck } from "../../lib/check";
 import { describeCheckDetails } from "../../lib/resultText";
 import { truncateText } from "../../lib/truncateText";
 import { inputTypeIcons } from "../../theme/icons";
@@ -28,7 +28,9 @@ export default function CheckedContentCard({ check, checkedText }: CheckedConten
   const { formatLocale } = useRegion();
   const [isExpanded, setIsExpanded] = useState(false);
 
-  const text = checkedText ?? check.snippet;
+  const sourceText = checkedText ?? check.snippet;
+  // Recognised text has a line break wherever the picture does. A space keeps the offsets valid.
+  const text = isImageInputType(check.inputType) ? sourceText.replace(/\n/g, " ") : sourceText;
   const visibleText = isExpanded ? text : truncateText(text, COLLAPSED_TEXT_LENGTH);
   const isLink = check.inputType === "link";
 
