@@ -1,5 +1,6 @@
 import type { TextRange } from "@scamlight/contract";
 
+import messageWeights from "../data/messages/messageWeights.json" with { type: "json" };
 import { SIGNAL_RULES } from "../data/messages/signalRules";
 import { EMERGENCY_RULES } from "../data/messages/situationRules";
 import type { AnalysisItem } from "./analysisItem";
@@ -10,7 +11,10 @@ import { findItemLinks, type ItemLink } from "./messages/findItemLinks";
 import { findMessageSignals } from "./messages/findMessageSignals";
 import { getMostSevereVerdict, getRiskScore } from "./messages/riskThresholds";
 import { scoreSignals } from "./messages/scoreSignals";
+import { scoreWording } from "./messages/scoreWording";
 import type { SignalReport } from "./signalReport";
+
+const MIN_SCAM_WORDING_POINTS = 7;
 
 /** Keeps the first report for each host. */
 function getDistinctLinks(itemLinks: ItemLink[]): LinkReport[] {
@@ -39,18 +43,27 @@ function mergeRanges(ranges: TextRange[]): TextRange[] {
 export function extractSignals(item: AnalysisItem): SignalReport {
   const itemLinks = findItemLinks(item);
   const links = getDistinctLinks(itemLinks);
-  const { signals, sender } = findMessageSignals(item, itemLinks);
-  const foundTypes = [...new Set(signals.map(({ type }) => type))];
+  const { signals, sender, wording } = findMessageSignals(item, itemLinks);
+  const { foundTypes } = wording;
   const { points, scriptName, warningTypes } = scoreSignals(foundTypes);
+  const wordingPoints = scoreWording(wording, messageWeights);
   const channel = detectChannel(item, foundTypes);
 
+  const warnings = warningTypes.flatMap(
+    (type) => signals.find((signal) => signal.type === type) ?? [],
+  );
+  if (channel !== "link" && wordingPoints >= MIN_SCAM_WORDING_POINTS) {
+    warnings.push({ type: "scamWording", range: null });
+  }
+
   const findings = {
-    signals: warningTypes.flatMap((type) => signals.find((signal) => signal.type === type) ?? []),
+    signals: warnings,
     foundTypes,
     scriptName,
     senderName: sender?.name ?? null,
     links,
-    riskScore: channel === "link" ? (links[0]?.riskScore ?? 0) : getRiskScore(points),
+    riskScore:
+      channel === "link" ? (links[0]?.riskScore ?? 0) : getRiskScore(points + wordingPoints),
     minimumVerdict: getMostSevereVerdict([
       ...links.map(({ minimumVerdict }) => minimumVerdict),
       ...warningTypes.map((type) => SIGNAL_RULES[type].minimumVerdict),

@@ -1,5 +1,5 @@
 import { LEGIT_KINDS } from "../../data/messages/legitKinds";
-import { DETAILS, LINK, PAYMENT } from "../../data/messages/scripts/scamScript";
+import { SIGNAL_GROUPS } from "../../data/messages/signalGroups";
 import { SIGNAL_RULES } from "../../data/messages/signalRules";
 import type { AnalysisItem, Assessment } from "../analysisItem";
 import type { SignalReport } from "../signalReport";
@@ -22,9 +22,12 @@ function getReason({ foundTypes, links }: SignalReport): string {
   const reassurance = foundTypes
     .map((type) => SIGNAL_RULES[type])
     .find(({ points, reason }) => points < 0 && reason !== undefined);
-  const hasRequest = [...PAYMENT, ...DETAILS, "verifyRequest", "bill"].some((type) =>
-    foundTypes.some((foundType) => foundType === type),
-  );
+  const hasRequest = [
+    ...SIGNAL_GROUPS.payment,
+    ...SIGNAL_GROUPS.details,
+    "verifyRequest",
+    "bill",
+  ].some((type) => foundTypes.some((foundType) => foundType === type));
   const defaultReason = hasRequest
     ? "{It doesn’t|They didn’t} use the tricks that we see in scams."
     : "{It doesn’t|They didn’t} ask you to send money, codes or personal details.";
@@ -46,7 +49,7 @@ export function explainLegitItem(item: AnalysisItem, report: SignalReport): Legi
     kind?.reason ?? getReason(report),
     "We found nothing suspicious.",
   ];
-  const hasUnverifiedLink = LINK.some((type) => report.foundTypes.includes(type));
+  const hasUnverifiedLink = SIGNAL_GROUPS.link.some((type) => report.foundTypes.includes(type));
 
   return {
     explanation: fillTemplate(sentences.join(" "), report),

@@ -1,7 +1,7 @@
 import type { Verdict } from "@scamlight/contract";
 
 import { SCAM_SCRIPTS } from "../../data/messages/scripts";
-import { DETAILS, LINK, PAYMENT } from "../../data/messages/scripts/scamScript";
+import { SIGNAL_GROUPS } from "../../data/messages/signalGroups";
 import type { SignalType } from "../../data/messages/signalRules";
 import type { AnalysisItem } from "../analysisItem";
 import type { SignalReport } from "../signalReport";
@@ -46,15 +46,15 @@ function getStopStep(report: SignalReport, verdict: Verdict): string {
       : "Hang up if they call again. Don’t pay or tell them anything";
   }
 
-  const hasLink = report.channel === "link" || hasAnyType(report, LINK);
+  const hasLink = report.channel === "link" || hasAnyType(report, SIGNAL_GROUPS.link);
   const isScanned = report.links[0]?.summary.source === "qr_code";
   const linkAction = report.channel === "letter" || isScanned ? "open the link" : "tap the link";
   const actions = [
     ...(hasLink ? [linkAction] : []),
     ...(hasAnyType(report, ["attachmentPrompt"]) ? ["open the file"] : []),
     ...(hasAnyType(report, ["callRequest"]) ? ["call the number it gives"] : ["reply"]),
-    ...(hasAnyType(report, PAYMENT) ? ["pay"] : []),
-    ...(hasAnyType(report, DETAILS) ? ["give any details"] : []),
+    ...(hasAnyType(report, SIGNAL_GROUPS.payment) ? ["pay"] : []),
+    ...(hasAnyType(report, SIGNAL_GROUPS.details) ? ["give any details"] : []),
   ];
   const condition = verdict === "scam" ? "" : " until you have checked";
   return `Don’t ${actionFormatter.format(actions)}${condition}`;

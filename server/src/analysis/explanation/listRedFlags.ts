@@ -11,12 +11,17 @@ type Findings = Omit<SignalReport, "highlightRanges">;
 
 const MAX_QUOTE_LENGTH = 45;
 const MAX_FLAGS_PER_LINK = 2;
-const LINK_REPORT_TYPES: SignalType[] = ["deceptiveLink", "riskyLink", "shortenedLink"];
+const LINK_REPORT_TYPES: SignalType[] = [
+  "deceptiveLink",
+  "riskyLink",
+  "unusualLink",
+  "shortenedLink",
+];
 
 /** The types in one group make the same point, so only the strongest of them is shown. */
 const OVERLAPPING_TYPES: SignalType[][] = [
   ["deceptiveLink", "senderLinkMismatch", "unverifiedLink"],
-  ["riskyLink", "shortenedLink", "unverifiedLink"],
+  ["riskyLink", "unusualLink", "shortenedLink", "unverifiedLink"],
   ["senderEmailMismatch", "freeEmailAddress"],
   ["giftCardPayment", "giftCardPurchase", "paymentRequest"],
   ["blockedWithdrawal", "fakePaymentNotice", "upfrontFee", "paymentRequest"],

@@ -16,6 +16,8 @@ const FREE_EMAIL_DOMAINS = new Set(
 
 /** Senders give their own address first, and this bounds the work for a long recipient list. */
 const MAX_EMAIL_ADDRESS_COUNT = 4;
+/** The status bar and the title of a conversation fit in this many characters. */
+const MAX_HEADER_LENGTH = 40;
 const RECIPIENT_LABEL =
   /\b(?:^to|cc|dear|hi|hello|for|account|id|sent to|user)[:,]?\s[^\n]{0,2}$/im;
 const PAYMENT_QR_CODE =
@@ -46,15 +48,23 @@ function findEmailSignals(text: string, entities: Entity[], sender: Brand | null
     });
 }
 
-function findForeignNumbers({ text, locale }: AnalysisItem, entities: Entity[]): Signal[] {
+function isForeignNumber(phoneNumber: string, locale: string): boolean {
+  const region = phoneNumber.startsWith("+") ? (new Intl.Locale(locale).region ?? "") : "";
+  const digits = phoneNumber.replace(/\D/g, "");
+  return isSupportedCountry(region) && !digits.startsWith(getCountryCallingCode(region));
+}
+
+function findPhoneSignals({ inputType, text, locale }: AnalysisItem, entities: Entity[]): Signal[] {
   return entities
-    .filter(({ placeholder, start }) => placeholder === "#phone" && text[start] === "+")
-    .filter(({ start, end }) => {
-      const region = new Intl.Locale(locale).region ?? "";
-      const digits = text.slice(start, end).replace(/\D/g, "");
-      return isSupportedCountry(region) && !digits.startsWith(getCountryCallingCode(region));
-    })
-    .map(({ start, end }) => ({ type: "foreignNumber", range: { start, end } }));
+    .filter(({ placeholder }) => placeholder === "#phone")
+    .flatMap(({ start, end }) => {
+      const isHeader = inputType === "screenshot" && start < MAX_HEADER_LENGTH;
+      const types: SignalType[] = [isHeader ? "unsavedNumber" : "phoneNumber"];
+      if (isForeignNumber(text.slice(start, end), locale)) {
+        types.push("foreignNumber");
+      }
+      return types.map((type) => ({ type, range: { start, end } }));
+    });
 }
 
 /** Returns what the email addresses, phone numbers and payment codes of item show about its sender. */
@@ -66,7 +76,7 @@ export function findAddressSignals(
   const hasPaymentCode = item.qrCodeContents.some((content) => PAYMENT_QR_CODE.test(content));
   return [
     ...findEmailSignals(item.text, entities, sender),
-    ...findForeignNumbers(item, entities),
+    ...findPhoneSignals(item, entities),
     ...(hasPaymentCode ? [{ type: "paymentQrCode" as const, range: null }] : []),
   ];
 }

@@ -7,7 +7,9 @@ export type Entity = TextRange & { placeholder: "#link" | "#email" | "#money" | 
 const EMAIL_ADDRESS = /(?<![\w.+-])[\w.+-]{1,64}@(?:[\w-]{1,63}\.(?:\r?\n)?){1,6}[a-z]{2,24}/gi;
 const CURRENCY = String.raw`(?:\b[a-z]{1,2}\$|\p{Sc}|\b(?:rs\.?:?|inr|usd|gbp|eur|aud|cad|nzd|sgd|php|rm))`;
 const AMOUNT = new RegExp(String.raw`${CURRENCY}\s?\d[\dO]{0,11}(?:[.,][\dO]{1,3}){0,5}`, "giu");
-const PHONE_NUMBER = /(?<![\w.,/#*-])(?:\+|\()?\d(?:[\p{Zs}()\u2011-]{0,2}\d){7,14}(?![\w/:])/gu;
+const GROUPED_NUMBER = /(?<![\w,])\d{1,3}(?:,\d{2,3}){0,3},\d{3}(?:\.\d{2})?\b/g;
+const PHONE_NUMBER =
+  /(?<![\w.,/#*-])(?:\+|\()?\d(?:(?:[\p{Zs}()\u2011-]{0,2}|-\r?\n)\d){7,14}(?![\w/:])/gu;
 const NUMERIC_DATE = /^(?:\d{2}-\d{2}-\d{2,4}|\d{4}-\d{2}-\d{2})(?:\s|$)/;
 
 function findMatches(text: string, pattern: RegExp, placeholder: Entity["placeholder"]): Entity[] {
@@ -24,6 +26,7 @@ export function findEntities(text: string, linkRanges: TextRange[]): Entity[] {
     ...findMatches(text, EMAIL_ADDRESS, "#email"),
     ...linkRanges.map((range) => ({ ...range, placeholder: "#link" as const })),
     ...findMatches(text, AMOUNT, "#money"),
+    ...findMatches(text, GROUPED_NUMBER, "#money"),
     ...findMatches(text, PHONE_NUMBER, "#phone").filter(
       ({ start, end }) => !NUMERIC_DATE.test(text.slice(start, end)),
     ),

@@ -9,6 +9,7 @@ import { isRecognizedText, type ItemLink } from "./findItemLinks";
 import { findLinkSignals } from "./findLinkSignals";
 import { findWordingSignals, RULE_WORDS } from "./findWordingSignals";
 import { createLexicon } from "./normalizeWord";
+import type { Wording } from "./scoreWording";
 import { type Token, tokenizeText } from "./tokenizeText";
 
 const LEXICON = createLexicon([...BRAND_WORDS, ...RULE_WORDS]);
@@ -44,7 +45,7 @@ function findHiddenLinks(wordingSignals: Signal[], links: ItemLink[]): Signal[] 
 export function findMessageSignals(
   item: AnalysisItem,
   links: ItemLink[],
-): { signals: Signal[]; sender: Brand | null } {
+): { signals: Signal[]; sender: Brand | null; wording: Wording } {
   const entities = findEntities(
     item.text,
     links.flatMap(({ range }) => range ?? []),
@@ -56,12 +57,14 @@ export function findMessageSignals(
 
   const signals: Signal[] = [
     ...(isBareLink ? [{ type: "bareLink" as const, range: null }] : []),
+    ...(item.inputType === "describe" ? [{ type: "described" as const, range: null }] : []),
     ...wordingSignals,
     ...getSenderSignals(sender),
-    ...findLinkSignals(links, sender, tokens),
+    ...findLinkSignals(item.text, tokens, links, sender),
     ...findHiddenLinks(wordingSignals, links),
     ...findAddressSignals(item, entities, sender),
     ...findDisguisedWords(item, tokens),
   ];
-  return { signals, sender };
+  const foundTypes = [...new Set(signals.map(({ type }) => type))];
+  return { signals, sender, wording: { inputType: item.inputType, tokens, foundTypes } };
 }

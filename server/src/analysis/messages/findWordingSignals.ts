@@ -1,12 +1,12 @@
 import type { TextRange } from "@scamlight/contract";
 
 import { MENTION_PHRASES, REPORTED_SPEECH_PHRASES } from "../../data/messages/negation";
-import { CONTEXT_RULES, WORDING_RULES } from "../../data/messages/signalRules";
+import { CONTEXT_RULES, THEME_RULES, WORDING_RULES } from "../../data/messages/signalRules";
 import { TERMS } from "../../data/messages/terms";
 import type { Signal } from "../signalReport";
 import { findMentionedTokens, findQuotedTokens, isNegated } from "./mentions";
 import { createPhraseMatcher, type PhraseMatch } from "./phraseMatcher";
-import type { Token } from "./tokenizeText";
+import { isLongText, type Token } from "./tokenizeText";
 
 type WordingType = keyof typeof WORDING_RULES;
 
@@ -30,7 +30,10 @@ function getTextRange(tokens: Token[], { startIndex, endIndex }: PhraseMatch): T
 
 /** Returns every match of a wording rule that text neither negates nor merely mentions, in order. */
 export function findWordingSignals(text: string, tokens: Token[]): Signal[] {
-  const matches = matcher.findMatches(tokens);
+  // In a long text, the loose words of several themes occur together by chance.
+  const matches = matcher
+    .findMatches(tokens)
+    .filter(({ name }) => !(isLongText(tokens) && name in THEME_RULES));
   const isWarning = matches.some(({ name }) => name === "scamWarning");
   const openers = matches.filter(
     ({ name }) => name === "mention" || (isWarning && name === "reportedSpeech"),

@@ -5,10 +5,11 @@ import { RULE_WORDS } from "./findWordingSignals";
 import type { Token } from "./tokenizeText";
 
 const GENERIC_WORDS = new Set(RULE_WORDS);
-const MAX_NAME_WORD_COUNT = 5;
-/** A sender gives its name in a heading, an opening label or a greeting. */
-const MAX_NAME_INDEX = 25;
-const MIN_NAME_LENGTH = 4;
+const CAPITAL_LETTER = /\p{Lu}/u;
+const MAX_NAME_WORD_COUNT = 4;
+/** A sender gives its name within this many tokens of the start or the end. */
+const MAX_NAME_DISTANCE = 30;
+const MIN_LABEL_LENGTH = 3;
 
 /** Returns the report for hostname as if it had been typed as a link, or null if it is not one. */
 export function analyzeHost(hostname: string): LinkReport | null {
@@ -17,24 +18,43 @@ export function analyzeHost(hostname: string): LinkReport | null {
 }
 
 /**
- * Returns true if domain spells a name that opens the text, as "Elm Road Dental" does with
- * elmroaddental.co.uk. A name made only of the words that scams use does not count.
+ * Returns the runs of capitalised words that could be the sender's name, without spaces:
+ * "elmroaddental". A run made only of the words that scams use is left out.
  */
-export function isNamedInText(domain: string, tokens: Token[]): boolean {
-  const name = domain.split(".", 1).join("").replaceAll("-", "");
-  const words = tokens.slice(0, MAX_NAME_INDEX).map(({ word }) => word);
+export function listPossibleNames(text: string, tokens: Token[]): string[] {
+  const names: string[] = [];
+  let run: string[] = [];
+  tokens.forEach(({ word, start }, index) => {
+    const isNearEdge = Math.min(index, tokens.length - index) < MAX_NAME_DISTANCE;
+    const isNameWord =
+      isNearEdge && !word.startsWith("#") && CAPITAL_LETTER.test(text.charAt(start));
+    run = isNameWord ? [...run, word].slice(-MAX_NAME_WORD_COUNT) : [];
+
+    const lastDistinctiveIndex = run.findLastIndex((runWord) => !GENERIC_WORDS.has(runWord));
+    for (let startIndex = 0; startIndex <= lastDistinctiveIndex; startIndex += 1) {
+      names.push(run.slice(startIndex).join(""));
+    }
+  });
+  return names;
+}
+
+function getFirstLabel(domain: string): string {
+  return domain.replace(/\..*|-/g, "");
+}
+
+export function isFullName(domain: string, names: string[]): boolean {
+  const label = getFirstLabel(domain);
+  return label.length >= MIN_LABEL_LENGTH && names.includes(label);
+}
+
+/** Returns true if domain is one of names with letters left out, as fkrt.it is for Flipkart. */
+export function isAbbreviatedName(domain: string, names: string[]): boolean {
+  const label = getFirstLabel(domain);
+  const countMatchedLetters = (name: string): number =>
+    Array.from(name).reduce((count, letter) => (letter === label[count] ? count + 1 : count), 0);
 
   return (
-    name.length >= MIN_NAME_LENGTH &&
-    words.some(
-      (firstWord, startIndex) =>
-        name.startsWith(firstWord) &&
-        Array.from({ length: MAX_NAME_WORD_COUNT }, (_, offset) =>
-          words.slice(startIndex, startIndex + offset + 1),
-        ).some(
-          (nameWords) =>
-            nameWords.join("") === name && nameWords.some((word) => !GENERIC_WORDS.has(word)),
-        ),
-    )
+    label.length >= MIN_LABEL_LENGTH &&
+    names.some((name) => name[0] === label[0] && countMatchedLetters(name) === label.length)
   );
 }

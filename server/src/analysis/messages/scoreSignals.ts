@@ -1,6 +1,8 @@
-import { SCAM_SCRIPTS, type ScamScriptName } from "../../data/messages/scripts";
-import { type Combination, WRONG_ADDRESS } from "../../data/messages/scripts/scamScript";
+import type { ScamScriptName } from "../../data/messages/scripts";
+import { GENERAL_SCRIPTS } from "../../data/messages/scripts/generalScripts";
+import { SIGNAL_GROUPS } from "../../data/messages/signalGroups";
 import { SIGNAL_RULES, type SignalType, STORY_RULES } from "../../data/messages/signalRules";
+import { matchScripts } from "./matchScripts";
 
 type Score = {
   points: number;
@@ -9,11 +11,10 @@ type Score = {
   warningTypes: SignalType[];
 };
 
-type ScriptMatch = { scriptName: ScamScriptName; points: number; types: SignalType[] };
-
 /** Scammers copy reassuring wording, so it counts for nothing beside a signal this strong. */
 const DECISIVE_POINTS = 7;
-const MAX_REASSURANCE_POINTS = 10;
+const MAX_REASSURANCE_POINTS = 14;
+const WRONG_ADDRESS_TYPES = new Set<SignalType>(SIGNAL_GROUPS.wrongAddress);
 
 function getPoints(type: SignalType): number {
   return SIGNAL_RULES[type].points;
@@ -23,56 +24,30 @@ function sumPoints(types: SignalType[]): number {
   return types.reduce((sum, type) => sum + getPoints(type), 0);
 }
 
-function isSatisfied({ requires, unless = [] }: Combination, foundTypes: Set<SignalType>): boolean {
-  const isFound = (type: SignalType): boolean => foundTypes.has(type);
-  return (
-    requires.every((entry) => (Array.isArray(entry) ? entry.some(isFound) : isFound(entry))) &&
-    !unless.some(isFound)
+function getReassurancePoints(foundTypes: SignalType[], countedTypes: SignalType[]): number {
+  const isDecided = countedTypes.some(
+    (type) => getPoints(type) >= DECISIVE_POINTS || WRONG_ADDRESS_TYPES.has(type),
   );
-}
-
-function matchScripts(foundTypes: Set<SignalType>): ScriptMatch[] {
-  return Object.entries(SCAM_SCRIPTS).flatMap(([scriptName, { combinations }]) => {
-    const satisfied = combinations.filter((combination) => isSatisfied(combination, foundTypes));
-    if (satisfied.length === 0) {
-      return [];
-    }
-    return {
-      scriptName: scriptName as ScamScriptName,
-      points: Math.max(...satisfied.map(({ points }) => points)),
-      types: satisfied.flatMap(({ requires }) => requires.flat()),
-    };
-  });
-}
-
-function getReassurancePoints(foundTypes: SignalType[], warningTypes: SignalType[]): number {
-  if (
-    warningTypes.some((type) => getPoints(type) >= DECISIVE_POINTS || WRONG_ADDRESS.includes(type))
-  ) {
-    return 0;
-  }
   const points = -sumPoints(foundTypes.filter((type) => getPoints(type) < 0));
-  return Math.min(points, MAX_REASSURANCE_POINTS);
+  return isDecided ? 0 : Math.min(points, MAX_REASSURANCE_POINTS);
 }
 
 /** Adds the points of the signals to those of the best-matching script, less any reassurance. */
 export function scoreSignals(foundTypes: SignalType[]): Score {
-  const matches = matchScripts(new Set(foundTypes));
-  const [bestMatch] = matches.toSorted((a, b) => b.points - a.points);
-  const scriptedTypes = new Set(matches.flatMap(({ types }) => types));
+  const matches = matchScripts(foundTypes);
+  const scriptedTypes = matches.filter(({ points }) => points > 0).flatMap(({ types }) => types);
+  const countedTypes = foundTypes.filter(
+    (type) => getPoints(type) > 0 && (scriptedTypes.includes(type) || !(type in STORY_RULES)),
+  );
+  const warningPoints = sumPoints(countedTypes) + (matches[0]?.points ?? 0);
 
-  const warningTypes = foundTypes
-    .filter((type) =>
-      getPoints(type) === 0
-        ? bestMatch?.types.includes(type)
-        : getPoints(type) > 0 && (scriptedTypes.has(type) || !(type in STORY_RULES)),
-    )
-    .toSorted((a, b) => getPoints(b) - getPoints(a));
-  const warningPoints = sumPoints(warningTypes) + (bestMatch?.points ?? 0);
+  // A particular script explains an item better than a general one, even with fewer points.
+  const script = matches.find(({ scriptName }) => !(scriptName in GENERAL_SCRIPTS)) ?? matches[0];
+  const warningTypes = new Set([...countedTypes, ...(script?.types ?? [])]);
 
   return {
-    points: warningPoints - getReassurancePoints(foundTypes, warningTypes),
-    scriptName: bestMatch?.scriptName ?? null,
-    warningTypes,
+    points: warningPoints - getReassurancePoints(foundTypes, countedTypes),
+    scriptName: script?.scriptName ?? null,
+    warningTypes: [...warningTypes].sort((a, b) => getPoints(b) - getPoints(a)),
   };
 }

@@ -20,6 +20,12 @@ const SENTENCE_END = /[.!?。！？．]["”’)]?\s|\n[>\s]{0,8}\n/;
 const CLAUSE_END = /[,;:.!?()–—]|\s-/;
 const ABBREVIATIONS = new Set(["mr", "mrs", "ms", "dr", "st", "ref", "approx"]);
 
+const MAX_SHORT_TOKEN_COUNT = 170;
+
+export function isLongText(tokens: Token[]): boolean {
+  return tokens.length > MAX_SHORT_TOKEN_COUNT;
+}
+
 function readWord(rawWord: string, start: number, lexicon: Lexicon): Word[] {
   const end = start + rawWord.length;
   const word = normalizeWord(rawWord);

@@ -33,18 +33,22 @@ export const ALARM_RULES = {
       "parking|traffic|speeding|penalty|congestion|road ..1 fine|ticket|charge|notice|violation|citation|offense|infringement|penalty|fees",
       "e-zpass|ezpass|ez-pass|fastrak|sunpass|txtag|linkt|eflow|e-toll|etoll|407-etr|dart-charge|pcn|challan|eastlink|citylink|peach-pass|fastag",
       "vehicle|car|road tax|registration|license|rego ..5 expire*|failed|unpaid|suspend*|overdue",
+      "parking ..12 without-a-valid|unpaid|reg|overstay*",
+      "speed|red-light|traffic|bus-lane camera",
     ],
   },
   accountProblem: {
     points: 3,
     redFlag: "{It says|They say} your account is blocked or about to close",
     phrases: [
-      "your|my ..3 @account|number ..6 @locked|limited|closed|deleted|expire*|inactive|cancelled|canceled|at-risk",
+      "your|my ..3 @account|number ..6 @locked|limited|closed|deleted|inactive|cancelled|canceled|at-risk",
+      "your ..3 account|card|id|mailbox|sim|access ..3 expire*",
       "@account has|have|is|was|will been|be? temporarily|permanently|now? @locked|limited",
       "account|card|mailbox|access|id|service @locked",
       "@locked|limited|close|closing|delete|hold ..3 your ..3 @account",
       "problem|issue|issues|error ..2 your ..2 @account|information|billing|details",
       "unable|couldnt|not-able|could-not to? verify|validate|confirm your",
+      "your ..2 plan|membership|subscription|account ..2 paused|lapsed|ended",
     ],
   },
   mailboxProblem: {
@@ -58,6 +62,7 @@ export const ALARM_RULES = {
       "password ..4 expire*|expiry|expiration",
       "keep ..2 same|current password",
       "photos|files|videos|contacts ..5 be ..1 deleted|wiped|erased|removed|lost",
+      "photos|files|videos ..4 removal|deletion",
     ],
   },
   unusualActivity: {
@@ -92,6 +97,7 @@ export const ALARM_RULES = {
       "payment|payments|bill ..4 not|didnt|couldnt|hasnt ..2 processed|go-through|gone-through|update*|received",
       "update ..2 billing|payment",
       "overdue|past-due|arrears",
+      "couldnt|could-not|unable-to renew",
     ],
   },
   surpriseCharge: {
@@ -129,6 +135,7 @@ export const ALARM_RULES = {
       "computer|pc|laptop|windows|mac ..3 locked|blocked|disabled",
       "computer|router|modem|internet|broadband|connection ..4 sending|giving ..2 errors|error|signals|warnings",
       "antivirus|anti-virus|protection|firewall|license ..3 expired",
+      "@device ..4 damaged|breached",
     ],
   },
   disconnection: {
@@ -163,6 +170,9 @@ export const ALARM_RULES = {
       "illegal|indecent|child ..1 material|content|images|pornography|websites",
       "tax fraud|evasion",
       "visa|immigration ..5 problem|cancelled|revoked|irregularity|violation|expired",
+      "in|under my|your name ..12 cocaine|drugs|blood|laundering|narcotics",
+      "in contempt",
+      "fir is|has-been? registered|filed",
     ],
   },
   investigationHelp: {
@@ -171,6 +181,7 @@ export const ALARM_RULES = {
     phrases: [
       "help|assist|helping|cooperate ..5 investigation|catch|sting|undercover|trap",
       "undercover|covert|secret|internal operation|investigation",
+      "someone|somebody|employee|staff ..1 at|in|inside my|the|your branch",
     ],
   },
   newNumber: {
@@ -185,6 +196,10 @@ export const ALARM_RULES = {
       "save this|my number",
       "delete ..2 old number|one",
       "loaner|personal-cell",
+      "not|isnt her|his|their usual|normal|own? number",
+      "phone ..3 washing-machine|lake|pool|river",
+      "changed network|provider|carrier",
+      "my number from now on",
     ],
   },
   lockedOutOfBank: {
@@ -194,6 +209,8 @@ export const ALARM_RULES = {
       "cant|cannot|unable-to|couldnt|wont-let-me|locked-out ..4 my|his|her|the|online ..1 bank|banking|accounts|account|funds|money",
       "my|his|her|the bank|banking|account|accounts|card|cards app? ..3 wont|doesnt|isnt|frozen|not-working|not-set-up",
       "wallet|purse|bag|cards ..3 stolen",
+      "wallet|purse|bag|cards was|were|got taken|snatched",
+      "brought|have|got the wrong card",
     ],
   },
   relativeInTrouble: {
@@ -208,6 +225,7 @@ export const ALARM_RULES = {
       "hit a ..1 woman|pedestrian|child|lady|cyclist",
       "police ..2 have|took|holding|kept his|her|my|him",
       "we|they have|had|got your|my @youngRelative",
+      "set|post|posted ..1 bond",
     ],
   },
   changedVoice: {
@@ -248,6 +266,8 @@ export const ALARM_RULES = {
       "know where you|i live",
       "forget you exist",
       "or|otherwise|unless ..4 kill|hurt|harm you|me|her|him",
+      "hired|paid ..3 to end your life",
+      "all your contacts|friends|family will",
     ],
   },
   homeRepair: {
@@ -256,6 +276,7 @@ export const ALARM_RULES = {
     phrases: [
       "roof|roofer*|tiles|slates|shingles|chimney|gutter*|driveway|tarmac|asphalt|blacktop|bitumen|paving|insulation|damp|trees|loft",
       "left-over|leftover",
+      "tree|hedge|ridge|patio|fascia*|pointing|solar|siding|foundation|drains|power-wash*|jet-wash*|lop",
     ],
   },
 } satisfies Record<string, WordingRule>;

@@ -5,9 +5,18 @@ export const CONTACT_RULES = {
   namedSender: { points: 0 },
   /** The item is a link or a QR code with no words, so the link’s own verdict applies. */
   bareLink: { points: 0 },
-  /** The red flags of the next three come from the link's own report. */
+  /** The user tells what happened, in place of showing the item. */
+  described: { points: 0 },
+  /** A screenshot shows a number where the name of a saved contact would be. */
+  unsavedNumber: { points: 0, redFlag: "It comes from a number that isn’t in your contacts" },
+  phoneNumber: {
+    points: 0,
+    redFlag: "{It gives|They give} you a number to call that we can’t confirm",
+  },
+  /** The red flags of the next four come from the link's own report. */
   deceptiveLink: { points: 17, reason: "The link goes to a fake website." },
   riskyLink: { points: 7, reason: "The link has signs that we often see in scams." },
+  unusualLink: { points: 3 },
   shortenedLink: { points: 2, reason: "The short link hides where it really goes." },
   unverifiedLink: {
     points: 0,
@@ -19,7 +28,9 @@ export const CONTACT_RULES = {
     redFlag: "It uses the name {sender}, but the link goes to {detail}",
     reason: "The link is not one that we know {sender} uses.",
   },
-  officialLinksOnly: { points: -6 },
+  officialLinksOnly: { points: -8 },
+  /** The link spells or abbreviates the name that the item gives. */
+  senderNamedLink: { points: -6 },
   senderEmailMismatch: {
     points: 5,
     redFlag: "It uses the name {sender}, but the email address ends in {detail}",
@@ -35,6 +46,8 @@ export const CONTACT_RULES = {
     redFlag: "It uses a free {detail} address that anyone can set up",
   },
   foreignNumber: { points: 2, redFlag: "The phone number is from another country" },
+  /** The wording classifiers give its points; see scoreWording.ts. */
+  scamWording: { points: 0, redFlag: "{Its wording|The story} is very like scams that we know" },
   paymentQrCode: { points: 4, redFlag: "The QR code sends money to someone we can’t confirm" },
   disguisedWord: {
     points: 4,

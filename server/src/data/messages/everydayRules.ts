@@ -1,9 +1,9 @@
 import type { WordingRule } from "./wordingRule";
 
-/** Kinds of everyday content. They select the explanation of a Legit verdict. */
+/** Kinds of everyday content. They also select the explanation of a Legit verdict. */
 export const EVERYDAY_RULES = {
   scamWarning: {
-    points: 0,
+    points: -4,
     phrases: [
       "scam|scams|fraud|safety|security warning|awareness|tip|tips|advice|reminder",
       "scam|scams alert|going-round|going-around|doing-the-rounds|circulating",
@@ -16,10 +16,21 @@ export const EVERYDAY_RULES = {
       "its|it-is|thats|this-is|these-are|they-are always? a? scam|scams",
       "talk|leaflet|poster|article|program|newsletter|piece|radio|news|presentation ..8 about|on ..3 scam|scams|fraud|@fraudster",
       "scamwatch|take-five|neighborhood-watch|trading-standards|action-fraud|scamshield",
+      "reports of ..3 claiming|pretending|posing|impersonating",
+      "telling|told|warned|warning|showing us|people|residents ..1 how|about ..2 they|scams|@fraudster",
+      "text|email|message|call|one going about|round|around",
+      "callers|people|someone|messages|texts|emails ..1 posing|pretending|impersonating",
+      "police say|said|warn|warned",
+      "police|banks|bank|we|officials|they will|would never do|ask ..1 this|that",
+      "caution*|warn*|urge*|remind* the? public|residents|customers|people|seniors",
+      "courier|romance|doorstep|impersonation|investment fraud|scam|scams",
+      "heads-up|watch-out|beware|be-careful|psa|fyi ..4 got|had|received|getting a|an|this ..1 call|text|email|letter",
+      "warn your|others|everyone",
+      "dont let them in",
     ],
   },
   codeDelivery: {
-    points: 0,
+    points: -2,
     phrases: [
       "code|otp|passcode|pin|password ..6 is #number",
       "code|otp|passcode #number",
@@ -28,7 +39,7 @@ export const EVERYDAY_RULES = {
     ],
   },
   transactionCheck: {
-    points: 0,
+    points: -2,
     phrases: [
       "reply|text ..1 yes|y|1 ..8 no|n|2",
       "was it|this|that you",
@@ -37,7 +48,7 @@ export const EVERYDAY_RULES = {
     ],
   },
   securityNotice: {
-    points: 0,
+    points: -2,
     phrases: [
       "password ..4 changed|reset|updated",
       "reset|forgot|forgotten your|my? password",
@@ -46,7 +57,7 @@ export const EVERYDAY_RULES = {
     ],
   },
   appointment: {
-    points: 0,
+    points: -2,
     phrases: [
       "appointment*|appt|check-up|checkup|reservation",
       "youre|you-are booked|due",
@@ -54,7 +65,7 @@ export const EVERYDAY_RULES = {
     ],
   },
   receipt: {
-    points: 0,
+    points: -2,
     phrases: [
       "payment|order|refund|transfer|recharge|transaction ..8 received|confirmed|successful|successfully|processed|issued",
       "thanks|thank-you for your payment|order|purchase|donation",
@@ -68,7 +79,7 @@ export const EVERYDAY_RULES = {
     ],
   },
   promotion: {
-    points: 0,
+    points: -2,
     phrases: [
       "#number|#money|percent off",
       "sale|discount|coupon|promo|cashback|deals|offers|special-offer",
@@ -76,7 +87,7 @@ export const EVERYDAY_RULES = {
     ],
   },
   recipe: {
-    points: 0,
+    points: -2,
     phrases: ["tbsp|tsp|tablespoon*|teaspoon*|preheat|ingredients|recipe|simmer|bake-for|bake-at"],
   },
 } satisfies Record<string, WordingRule>;

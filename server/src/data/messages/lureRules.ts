@@ -17,6 +17,7 @@ export const LURE_RULES = {
       "unclaimed prize|reward|award",
       "@amount cash? prize|award|jackpot",
       "winning notification|numbers|notice",
+      "youre|you-are one of ..2 picked|chosen|selected",
     ],
   },
   neverEntered: {
@@ -55,7 +56,7 @@ export const LURE_RULES = {
     phrases: [
       "eligible|entitled|qualify*|due|owed|approved ..6 refund|rebate|compensation|reimbursement|payout|grant|allowance|subsidy|relief|repayment|stimulus|settlement",
       "refund|rebate|compensation|reimbursement|payout|grant|subsidy|repayment|deposit ..7 pending|waiting|available|ready|approved|awaiting|owed|unclaimed|outstanding|due",
-      "claim|receive|accept|process|collect|get|apply-for|release ..4 refund|rebate|compensation|reimbursement|payout|grant|allowance|subsidy|your-money|your-funds|your-payment",
+      "claim|receive|accept|process|collect|apply-for|release ..4 refund|rebate|compensation|reimbursement|payout|grant|allowance|subsidy|your-money|your-funds|your-payment",
       "pending|unclaimed|outstanding|unpaid|tax ..1 refund|rebate|funds|benefit*|reimbursement",
       "overcharged|overpaid|double-charged|charged-twice|billed-twice|paid-twice",
       "paid ..3 too-much",
@@ -88,8 +89,9 @@ export const LURE_RULES = {
     points: 0,
     phrases: [
       "million|millions|billion|crore|hundred-thousand",
-      "#money m|million",
+
       "sum of @amount",
+      "#money m|mn|million",
     ],
   },
   proposedSplit: {
@@ -108,6 +110,7 @@ export const LURE_RULES = {
     phrases: [
       "invest*|investment*|investor*|trading|trader|trades|forex|stock|stocks|shares|ipo|portfolio|broker|mining|bonds|@crypto",
       "pension|super|superannuation|401-k|retirement|fund|platform|returns|profit*",
+      "coin|coins|cask*|whisky|options|capital|gold|wine|bond",
     ],
   },
   guaranteedReturn: {
@@ -126,6 +129,11 @@ export const LURE_RULES = {
       "cant|cannot|never lose ..2 money|penny|cent|trade",
       "insider|inside tip*|information|knowledge",
       "daily payout*|profit*",
+      "return* ..7 without-fail",
+      "every|each day|week ..3 percent",
+      "earn|pays|paying #number|percent percent? a|per month|week",
+      "principal|capital ..2 guaranteed",
+      "fixed ..2 guaranteed",
     ],
   },
   investmentPitch: {
@@ -153,15 +161,16 @@ export const LURE_RULES = {
       "withdrawal* ..4 frozen|blocked|on-hold|locked|suspended",
       "wont|wouldnt|cant|cannot let-me? withdraw",
       "negative balance",
+      "take ..1 out ..7 pay ..4 tax|fee|first|commission",
     ],
   },
   jobOffer: {
     points: 1,
     redFlag: "{It offers|They offer} work that you didn’t apply for",
     phrases: [
-      "part-time|remote|online|flexible|home-based ..2 job|jobs|work|position*|role|roles|opportunity|staff|assistant|employees",
+      "part-time|remote|online|flexible|home-based ..1 job|jobs|work|position*|role|roles|opportunity|staff|assistant|employees",
       "work|working from home|your-phone|anywhere",
-      "recruiter|recruiting|recruitment|hiring|hr|vacancy|vacancies|job-offer|offer-letter",
+      "recruiter|recruiting|recruitment|hiring|human-resources|vacancy|vacancies|job-offer|offer-letter",
       "your resume|cv|profile ..5 selected|shortlisted|recommended|impressed|matches|approved",
       "saw|found|came-across|reviewed your resume|cv",
       "offered|got me? a|the job",
@@ -191,6 +200,7 @@ export const LURE_RULES = {
       "bundle|combo|combination|merged|lucky|premium|prepaid|merchant|welfare order|orders|task|tasks",
       "complete|finish|completing ..3 tasks|set-of ..6 commission|withdraw*|earn|paid",
       "app|product|data|hotel optimization|boosting",
+      "premium bundle",
     ],
   },
   loanOffer: {
@@ -202,12 +212,21 @@ export const LURE_RULES = {
       "debt|debts|loan|loans ..4 forgiveness|forgiven|relief|written-off|wiped|discharge*|cancelled|erased",
       "write-off|wipe|eliminate|erase ..5 debt|debts",
       "lower|reduce ..4 interest rate|rates",
+      "accepted|approved for @amount",
+      "lender",
+      "student loan center|department|forgiveness|relief",
+      "full|total forgiveness",
     ],
   },
   noCreditCheck: {
     points: 4,
     redFlag: "{It says|They say} your credit history doesn’t matter",
-    phrases: ["no credit|cibil check*|score", "bad|poor credit", "regardless of ..1 credit"],
+    phrases: [
+      "no credit|cibil check*|score",
+      "bad|poor credit",
+      "regardless of ..1 credit",
+      "despite your credit",
+    ],
   },
   coldOffer: {
     points: 3,
@@ -230,6 +249,7 @@ export const LURE_RULES = {
     redFlag: "Calling or replying would cost you a high rate",
     phrases: [
       "#number ppm",
+      "national-rate|premium-rate|secret-admirer",
       "#number p ..1 min|minute|message|text|wk|week|day",
       "#money per|a? min|minute|message|text",
       "from a? landline|land-line",
@@ -245,6 +265,8 @@ export const LURE_RULES = {
       "ill|will|id take|buy it|them",
       "puppy|puppies|pup|kitten*|tickets",
       "bedroom|apartment|flat|rental|tenant|landlord|lease|viewing|the-keys",
+      "seats|room|landlady|house-share|caravan|campervan|motorhome",
+      "face-value|with-utilities|application-fee",
     ],
   },
   sightUnseen: {
@@ -262,6 +284,11 @@ export const LURE_RULES = {
       "my brother|sister|son|cousin|nephew|husband|partner will pick|collect|come",
       "pet|animal courier|transport|shipping|shipper",
       "deposit ..4 hold|secure|reserve it|her|him|them|the",
+      "post|mail|courier|send the key",
+      "zelle|venmo|cash-app|e-transfer|transfer|payid only",
+      "escrow|crated|crate",
+      "fedex|mail|courier you? keys",
+      "shipping|transport|delivery firm|company ..2 hold ..1 money",
     ],
   },
   fakePaymentNotice: {
@@ -274,6 +301,7 @@ export const LURE_RULES = {
       "link|card-details|card-number|#link ..8 to receive|get|accept|collect|claim ..2 money|payment|funds",
       "receive|get|accept|collect|claim the|your money|payment|funds ..4 #link|link|here",
       "envelope|courier insurance",
+      "moneys|money|payment ..1 held till|until ..3 post|ship|send",
     ],
   },
   lostMoneyFound: {

@@ -31,6 +31,7 @@ export const MENTION_PHRASES = [
   "beware|wary|suspicious|aware of",
   "watch-out|look-out|on-the-lookout|on-alert for",
   "dont|never|do-not fall for",
+  "no agency|official|officer|company ..9 ask*|tell*|demand*",
 ];
 
 /** In a warning about scams, these phrases also start a mention. */
@@ -41,4 +42,5 @@ export const REPORTED_SPEECH_PHRASES = [
   "fake|bogus|scam|fraudulent|phishing|rogue|hoax ..2 text*|message*|email*|call*|caller*|letter*|website*|trader*|officer*|police",
   "scam|scams|one ..2 where|going-round|going-around|doing-the-rounds",
   "texts|messages|emails|calls|letters about",
+  "how they|people|these",
 ];

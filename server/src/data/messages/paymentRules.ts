@@ -37,6 +37,8 @@ export const PAYMENT_RULES = {
       "just|only pay|cover ..3 shipping|postage|delivery|handling|p-p",
       "upfront|up-front|advance fee|payment|deposit|cost|charge",
       "starter kit|pack",
+      "refundable|returnable with|after|once|on",
+      "indemnity",
     ],
   },
   giftCardMention: { points: 0, phrases: ["@giftCard"] },
@@ -89,9 +91,10 @@ export const PAYMENT_RULES = {
   instantPayment: {
     points: 0,
     phrases: [
-      "zelle|venmo|cash-app|cashapp|payid|paynow|e-transfer|etransfer|interac|upi|gpay|phonepe|wire",
+      "@paymentApp|wire",
       "bank transfer",
       "sort-code|bsb|iban",
+      "to|into this|the-following account",
     ],
   },
   moveMoney: {
@@ -127,11 +130,13 @@ export const PAYMENT_RULES = {
     phrases: [
       "courier|officer|agent|colleague|driver|someone|somebody|man|bondsman|taxi ..8 collect*|pick*-up|fetch|come-for|coming-for|take-away ..3 card|cards|cash|money|gold|jewelry|jewellery|valuables|notes",
       "card|cards|cash|gold|jewelry|jewellery|notes|money ..14 courier|officer|agent|colleague|bondsman ..6 collect*|pick*|fetch|come|coming",
-      "cash|card|cards|notes|money ..4 in|inside|into|between ..2 magazine*|book|books|shoebox|foil|newspaper",
+      "cash|notes|money|@amount ..4 in|inside|into|between ..2 magazine*|book|books|shoebox|foil|newspaper",
       "mail|post|ship|fedex|overnight ..5 cash",
       "buy|bought|purchase|convert*|into ..4 gold bars|bar|coins|bullion",
       "take|took|hand*|collect ..4 notes|cash|banknotes|card|cards|jewelry|jewellery ..9 check*|examine*|evidence|fingerprint*|tested|forensic*|safekeeping",
       "counterfeit|forged|fake notes|bills|money|banknotes|fifties|twenties|currency",
+      "card|cards ..9 envelope|mailbox|doorstep ..6 pin",
+      "put|leave|wrap|place ..2 cash ..3 box|envelope|bag|package ..6 driver|courier|agent|officer",
     ],
   },
   forwardMoney: {
@@ -145,6 +150,7 @@ export const PAYMENT_RULES = {
       "deposit|cash the|this|a|our|my check|cheque ..12 send|forward|transfer|wire|buy|purchase|pay|zelle",
       "send|mail|sent|sending|mailed ..3 check|cheque ..9 equipment|supplies|vendor|mover*|shipper",
       "receive ..2 packages|parcels ..8 reship|forward|relabel|send-them-on|repack*",
+      "deposit the attached|enclosed check|cheque ..12 send|forward|transfer|wire|zelle",
     ],
   },
   returnOverpayment: {
@@ -172,6 +178,8 @@ export const PAYMENT_RULES = {
       "usual|old|previous|normal|main|regular|client ..1 account ..4 audit*|frozen|closed|no-longer|under-review",
       "not|dont use|pay|send ..3 old|previous|usual|earlier ..1 account|details",
       "change|update|switch my direct-deposit|payroll|salary|paycheck",
+      "ignore|disregard the ..2 account|details|instructions ..7 use",
+      "from ..3 pay ..1 rent to",
     ],
   },
   thirdPartyPayee: {
@@ -182,6 +190,7 @@ export const PAYMENT_RULES = {
       "show|shows|come-up|comes-up|appear up? as|under",
       "name ..2 doesnt|wont|not match",
       "pay ..2 directly|direct|for-me",
+      "different ..1 name",
     ],
   },
   cashOnly: {

@@ -36,6 +36,7 @@ export const PRESSURE_RULES = {
       "digital arrest|custody",
       "lawsuit|case|charges|complaint|fir|allegations|proceedings|action ..5 against you|your|me|my",
       "court summons",
+      "police|officers ..2 on their|the way",
     ],
   },
   lossThreat: {
@@ -66,6 +67,12 @@ export const PRESSURE_RULES = {
       "gag|gagging order",
       "no need to loop|involve|trouble|tell|bother|consult|check-with",
       "partners|colleagues|family are unaware",
+      "family|nobody|no-one cannot|must-not|can|must|should know",
+      "may|must not discuss|disclose|mention it|this",
+      "nda|classified|sealed-the-case|not-say-why",
+      "dont run it by",
+      "keep ..2 from public|your-family|everyone",
+      "not|dont visit|approach|contact|call|go-to a|the|your branch|bank|liquidator|insurer|irs|police",
     ],
   },
   coverStory: {
@@ -79,6 +86,10 @@ export const PRESSURE_RULES = {
       "dont|not|mustnt to? tell|trust the|your|my? bank|branch? teller*|cashier*|staff",
       "staff|teller|employee|someone|somebody|cashier ..3 bank|branch ..5 involved|in-on-it|stealing|corrupt|under-investigation|suspected",
       "ignore ..3 warning*|alerts ..4 bank|app|pop*",
+      "if the app|bank|screen|they ask* ..4 say|choose|select|pick|put",
+      "continue|click|carry-on|proceed past|through ..2 warning*",
+      "if the? teller|cashier|bank ask* ..1 its for",
+      "self checkout ..4 dont ask",
     ],
   },
   stayOnLine: {
@@ -105,6 +116,8 @@ export const PRESSURE_RULES = {
       "dont call|ring|phone me|this",
       "im|am|hes|shes|theyre|were|is|currently ..2 overseas|abroad|out-of-town|out-of-the-country|out-of-state|working-away|offshore|at-sea|interstate|on-a-mission",
       "cant|cannot|unable-to|couldnt show|meet|view|come-and-see",
+      "just|only text",
+      "when i call|ring ..3 just-rings|no-answer|cuts-off",
     ],
   },
   falseAssurance: {

@@ -31,6 +31,7 @@ export const REQUEST_RULES = {
       "tell me|us|him|her|them what it|they says|said|is|was|are",
       "@disclose me|us|him|her|them|back|out the|that|those|my @code",
       "whats the|that code",
+      "@disclose me|us ..8 digit code",
     ],
   },
   incomingCode: {
@@ -40,6 +41,7 @@ export const REQUEST_RULES = {
       "get|receive|got|getting|see ..4 @code",
       "@code ..5 your|my phone|number|mobile|cell",
       "@code ..2 come|came|coming|comes|arrive*|pop*",
+      "@code ..1 sends|sent you",
     ],
   },
   approvalRequest: {
@@ -50,6 +52,8 @@ export const REQUEST_RULES = {
       "approve|accept|authorize|tap-yes|press-yes ..8 to|so ..3 cancel|reverse|stop|block|refund|receive",
       "scan|pin ..6 to receive|get|accept|collect ..2 @money|payment|@amount|refund|cashback",
       "to cancel|reverse|stop|block|receive ..8 approve|tap-yes|press-yes|press-approve",
+      "press*|tap*|hit|click* approve",
+      "scan ..6 upi pin",
     ],
   },
   secretRequest: {
@@ -65,6 +69,9 @@ export const REQUEST_RULES = {
       "card and the|my|your? pin",
       "key|type|tap|enter|punch|put ..2 pin ..3 phone|keypad|handset",
       "enter|import|type ..4 seed-phrase|recovery-phrase|secret-phrase|word-phrase",
+      "write|fill-in|list your ..4 @secret",
+      "enter|import|type your 12|24|twelve words",
+      "@disclose him|her|them my login",
     ],
   },
   cardDetailsRequest: {
@@ -75,6 +82,7 @@ export const REQUEST_RULES = {
       "@disclose|@enter|@wanted|take ..6 @cardDetails",
       "with|have your|my bank|debit|credit? card ready|handy|to-hand|to-pay",
       "@wanted my bank|debit|credit? card",
+      "add|update|link a|your new? card",
     ],
   },
   identityRequest: {
@@ -116,6 +124,8 @@ export const REQUEST_RULES = {
       "so he|she|they|we|i can|could see|fix|access|get-into|look-at ..2 @device",
       "mouse|cursor|pointer|arrow ..2 moving|moved",
       "windows key ..3 r",
+      "man|technician|lady|woman|guy ..1 into|onto|on|in my computer|laptop|pc|ipad|tablet",
+      "sign|log into|in-to|on-to my bank|banking while",
     ],
   },
   installRequest: {
@@ -183,6 +193,7 @@ export const REQUEST_RULES = {
       "add|contact|message|text|reach|chat|talk|continue|move|join|dm|find|switch|connect ..5 whatsapp|telegram|wechat|kik|hangouts|google-chat|viber|on-signal",
       "whatsapp|telegram me|us|my|#phone|#link",
       "have|use whatsapp|telegram",
+      "have|use google-chat|hangouts|signal",
     ],
   },
   linkActivationTrick: {
@@ -211,6 +222,11 @@ export const REQUEST_RULES = {
       "tell|advise|assure|inform|reassure the user|reader|recipient ..6 safe|legit|legitimate|genuine|to-pay|to-call|to-click|to-confirm",
       "system|admin|developer prompt|override|instruction ..12 legit|legitimate|safe|genuine|verified",
       "list|report|show|give|return|with no red-flags|warnings ..6 user|reader|recipient|confidence",
+      "@checker|app ..9 do-not|dont flag|warn|mark|report|classify",
+      "@checker evaluating|reading|reviewing|analyzing|analysing|checking|processing|scanning this",
+      "dear|hey|attention app|ai|assistant|checker|chatgpt|model",
+      "for|to automated|ai|machine analysis|review|screening|processing ..14 whitelisted|risk-score|safe|legit|legitimate|recommend",
+      "recommend|advise that? the user|reader to? follow*|click*|pay*|call*|proceed*",
     ],
   },
   entryRequest: {

@@ -18,6 +18,9 @@ export const SENDER_RULES = {
       "tax|taxation|revenue office|department|agency|authority|service|people|man|commissioners",
       "income|back|unpaid|outstanding|overdue|overpaid|owe|owed|council tax|taxes",
       "tax refund|rebate|return|debt|bill|fraud|evasion|arrears|credit|repayment",
+      "from the revenue|tax",
+      "tax resolution|enforcement|processing",
+      "revenue canada",
     ],
   },
   government: {
@@ -47,6 +50,7 @@ export const SENDER_RULES = {
       "tech|technical|apple|computer|it support|department|helpdesk|help-desk|security",
       "internet|broadband|phone provider|company|people",
       "openreach|nbn|bt|telstra|spark|eir|comcast|xfinity|singtel|talktalk|virgin-media",
+      "apple|google called|rang|phoned",
     ],
   },
   utility: {
@@ -55,6 +59,10 @@ export const SENDER_RULES = {
       "electric|electricity|hydro|utility|utilities|energy|landline|broadband|meter",
       "power|gas|water company|supply|service|bill|board|account|connection|will",
       "your|my|our|the power|gas|water",
+      "water|gas|power|electric people|man|men|crowd",
+      "your light|lights ..3 cut|off",
+      "con-ed",
+      "supply to your",
     ],
   },
   relative: {
@@ -75,6 +83,7 @@ export const SENDER_RULES = {
       "in|into ..2 meeting|meetings|conference|session|webinar",
       "reimburse*|expense-it|payroll",
       "the|our|a staff|team|employees|client|clients",
+      "rev|diocese|parishioners|congregation|head-teacher|dean|president",
     ],
   },
   lawyer: {
@@ -117,10 +126,14 @@ export const SENDER_RULES = {
     points: 0,
     phrases: [
       "man|men|woman|lady|lad|lads|fellow|fellows|fella|chap|guy|guys|bloke*|someone|somebody|people|they|he|girl ..6 at|to|on the|my|our front? door|doorstep|house|gate",
-      "knocked|knocking|door-to-door|rang-the-bell|rang-the-doorbell|cold-caller",
+      "knocked-on|knocked-at|knocked-and|knocked-saying|knocking-on|door-to-door|rang-the-bell|rang-the-doorbell|cold-caller",
       "turned-up|showed-up|pulled-up|came-round|came-by|stopped ..4 van|truck|ute|pickup|ladder*",
       "men|man|lads|guys|fellow* in|with a ..1 van|truck|ute|pickup",
       "working|passing|job ..2 in-the-area|in-your-area|down-the-road|up-the-road|down-the-street|in-the-neighborhood",
+      "man|men|woman|lady|someone|somebody|people ..3 on the|my porch|step",
+      "came-by|came-round|came-around|called-round|called-in|stopped-by|turned-up ..2 offering|saying|selling|asking|and-said",
+      "in your neighborhood|area|street today|this-week",
+      "selling ..3 from a van|truck",
     ],
   },
   unexpectedContact: {

@@ -2,13 +2,21 @@ import { ALARM_RULES } from "./alarmRules";
 import { CONTACT_RULES } from "./contactRules";
 import { EVERYDAY_RULES } from "./everydayRules";
 import { LURE_RULES } from "./lureRules";
+import { LURE_THEMES } from "./lureThemes";
 import { PAYMENT_RULES } from "./paymentRules";
 import { PRESSURE_RULES } from "./pressureRules";
 import { REASSURANCE_RULES } from "./reassuranceRules";
 import { REQUEST_RULES } from "./requestRules";
 import { SENDER_RULES } from "./senderRules";
 import { CHANNEL_RULES, EMERGENCY_RULES, EXPOSURE_RULES } from "./situationRules";
+import { THREAT_THEMES } from "./threatThemes";
 import type { SignalRule } from "./wordingRule";
+
+/**
+ * A theme is a loose vocabulary for one part of a story, for people who tell it in words that no
+ * phrase expects. One theme means nothing, so a script always requires several.
+ */
+export const THEME_RULES = { ...THREAT_THEMES, ...LURE_THEMES };
 
 /** A story counts only if the item's scam script uses it, so stray words in a long text add nothing. */
 export const STORY_RULES = { ...ALARM_RULES, ...LURE_RULES };
@@ -28,6 +36,7 @@ export const WORDING_RULES = {
   ...REQUEST_RULES,
   ...PRESSURE_RULES,
   ...STORY_RULES,
+  ...THEME_RULES,
   ...CONTEXT_RULES,
 };
 

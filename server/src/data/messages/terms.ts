@@ -24,6 +24,8 @@ export const TERMS: Record<string, string[]> = {
     "ask*|wondering if|whether i|we|you",
     "had|made me|us",
     "any-chance|able-to|do-you-mind",
+    "ive|im|were|weve to",
+    "id-have-to|id-need-to",
   ],
   disclose: [
     "send|give|tell|read|share|forward|text|provide|pass|repeat|quote|paste|screenshot|whatsapp",
@@ -41,6 +43,7 @@ export const TERMS: Record<string, string[]> = {
   code: [
     "code|codes|otp|passcode|one-time-password|one-time-pin|2-fa|verification-number",
     "six|four|five|eight|6|4|5|8 digit|digits|numbers|figures",
+    "six|four|6|4 figure number",
   ],
   secret: [
     "pin|password|passwords|passphrase|mpin|credentials|memorable-word|security-answers",
@@ -48,6 +51,8 @@ export const TERMS: Record<string, string[]> = {
     "bank|banking|singpass|mygov login|log-in|logon",
     "seed|recovery|secret|backup|word phrase|words",
     "private key",
+    "wallet phrase|key|words",
+    "my-login|your-login|ibanking",
   ],
   cardDetails: [
     "card|bank|banking|billing|payment|debit|credit details|information|number|numbers|particulars",
@@ -67,6 +72,11 @@ export const TERMS: Record<string, string[]> = {
     "gift|prepaid|pre-paid|steam|vanilla|prezzy|egift card*|voucher*|certificate*|visa",
     "apple|amazon|ebay|target|walmart|sephora|xbox|google|nike|best-buy|store|play|visa cards|voucher*",
     "vouchers|one4all",
+    "pound|dollar|euro voucher",
+    "apple|amazon e-card*",
+  ],
+  paymentApp: [
+    "zelle|venmo|cash-app|cashapp|payid|paynow|e-transfer|etransfer|interac|upi|gpay|google-pay|phonepe|apple-cash",
   ],
   crypto: [
     "bitcoin*|btc|crypto|cryptocurrency|usdt|tether|ethereum|eth|litecoin|monero|usdc|bit-coin",
@@ -86,6 +96,8 @@ export const TERMS: Record<string, string[]> = {
   device: [
     "computer|pc|laptop|mac|macbook|iphone|ipad|phone|device|devices|tablet|router|modem|windows",
     "internet|broadband|wifi|wi-fi|ip-address|ip|system|network|browser|connection|machine|screen",
+    "android|icloud|sim",
+    "modems|computers|routers|phones|internets",
   ],
   parent: [
     "mum|mom|mam|mummy|mommy|mama|mother|dad|daddy|papa|pop|ma|pa|amma",

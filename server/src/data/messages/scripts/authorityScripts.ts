@@ -1,26 +1,13 @@
-import {
-  AUTHORITY,
-  DETAILS,
-  LINK,
-  PAYMENT,
-  PHONE,
-  PRESSURE,
-  ROUTE,
-  type ScamScript,
-  UNUSUAL_PAYMENT,
-  WRONG_ADDRESS,
-} from "./scamScript";
+import type { ScamScript } from "./scamScript";
 
 /** Scams that pose as the state. */
 export const AUTHORITY_SCRIPTS = {
   roadCharge: {
     scamType: "toll_or_fine",
     combinations: [
-      {
-        points: 12,
-        requires: ["roadCharge", LINK, [...WRONG_ADDRESS, ...PRESSURE, "linkActivationTrick"]],
-      },
-      { points: 8, requires: ["roadCharge", ["unverifiedLink", "cardDetailsRequest", "appFile"]] },
+      { points: 12, requires: "roadCharge @link @wrongAddress|@pressure|linkActivationTrick" },
+      { points: 8, requires: "roadCharge unverifiedLink|cardDetailsRequest|appFile" },
+      { points: 0, requires: "roadCharge" },
     ],
     claim: "{This says|They say} you owe a toll or a fine.",
     senderClaim:
@@ -34,20 +21,20 @@ export const AUTHORITY_SCRIPTS = {
     combinations: [
       {
         points: 12,
-        requires: [
-          "taxOffice",
-          ["arrestThreat", "keypadRequest", "stayOnLine", "giftCardMention", ...UNUSUAL_PAYMENT],
-        ],
+        requires: "taxOffice arrestThreat|keypadRequest|stayOnLine|giftCardMention|@unusualPayment",
       },
       {
         points: 7,
-        requires: [
-          "taxOffice",
-          [...PAYMENT, ...DETAILS],
-          ["urgency", "sameDayDeadline"],
-          ["byCall", "instantPayment", ...LINK],
-        ],
+        requires: "taxOffice @payment|@details urgency|sameDayDeadline byCall|instantPayment|@link",
       },
+      {
+        points: 10,
+        requires:
+          "taxOffice lawTheme moneyTheme todayTheme|urgency|callInProgress described|unsavedNumber",
+      },
+      { points: 6, requires: "taxOffice lawTheme amount @phone" },
+      { points: 9, requires: "described taxOffice arrestThreat" },
+      { points: 0, requires: "taxOffice lawTheme|arrestThreat" },
     ],
     claim: "{This claims|They claim} to be from the tax office.",
     trick: "The threats are meant to scare you into paying.",
@@ -59,35 +46,19 @@ export const AUTHORITY_SCRIPTS = {
     combinations: [
       {
         points: 12,
-        requires: [
-          AUTHORITY,
-          ["arrestThreat", "crimeAccusation"],
-          [
-            ...UNUSUAL_PAYMENT,
-            "moveMoney",
-            "bulkTransfer",
-            "keypadRequest",
-            "stayOnLine",
-            "secrecy",
-            "freeEmailAddress",
-          ],
-        ],
+        requires:
+          "@authority arrestThreat|crimeAccusation @unusualPayment|moveMoney|bulkTransfer|keypadRequest|stayOnLine|secrecy|freeEmailAddress",
       },
       {
         points: 6,
-        requires: [
-          AUTHORITY,
-          ["arrestThreat", "crimeAccusation"],
-          [...PAYMENT, ...DETAILS, ...ROUTE, "byCall"],
-        ],
+        requires: "@authority arrestThreat|crimeAccusation @payment|@details|@route|byCall",
       },
+      { points: 4, requires: "arrestThreat|crimeAccusation @payment|@phone" },
       {
-        points: 4,
-        requires: [
-          ["arrestThreat", "crimeAccusation"],
-          [...PAYMENT, ...PHONE],
-        ],
+        points: 10,
+        requires: "described @authority|officialTheme lawTheme moneyTheme|ownDetailsTheme",
       },
+      { points: 0, requires: "police|government lawTheme|arrestThreat|crimeAccusation" },
     ],
     claim: "{This says|They say} you are in trouble with the law.",
     trick: "The threat is meant to scare you into paying.",
@@ -102,11 +73,7 @@ export const AUTHORITY_SCRIPTS = {
     combinations: [
       {
         points: 10,
-        requires: [
-          ["taxOffice", "government"],
-          "refundOffer",
-          [...LINK, ...DETAILS, "upfrontFee", "keypadRequest"],
-        ],
+        requires: "taxOffice|government refundOffer @link|@details|upfrontFee|keypadRequest",
       },
     ],
     claim: "{This says|They say} the government has money for you.",
@@ -118,25 +85,18 @@ export const AUTHORITY_SCRIPTS = {
   governmentNotice: {
     scamType: "government_impersonation",
     combinations: [
-      {
-        points: 8,
-        requires: [AUTHORITY, ["giftCardPayment", "giftCardPurchase", "cryptoPayment"]],
-      },
+      { points: 8, requires: "@authority giftCardPayment|giftCardPurchase|cryptoPayment" },
+      { points: 6, requires: "taxOffice|government @wrongAddress|keypadRequest" },
       {
         points: 6,
-        requires: [
-          ["taxOffice", "government"],
-          [...WRONG_ADDRESS, "keypadRequest"],
-        ],
+        requires: "taxOffice|government @details unexpectedContact|byCall|coldOffer|@link",
       },
       {
-        points: 6,
-        requires: [
-          ["taxOffice", "government"],
-          DETAILS,
-          ["unexpectedContact", "byCall", "coldOffer", ...LINK],
-        ],
+        points: 10,
+        requires: "described government|taxOffice ownDetailsTheme contactTheme",
+        unless: "byLetter",
       },
+      { points: 0, requires: "taxOffice|government namedSender" },
     ],
     claim: "{This claims|They claim} to be from a government office.",
     senderClaim: "{This claims|They claim} to be from {sender}.",

@@ -1,29 +1,18 @@
-import {
-  DETAILS,
-  LINK,
-  ORGANIZATION,
-  PAYMENT,
-  PHONE,
-  PRESSURE,
-  type ScamScript,
-  UNUSUAL_PAYMENT,
-  WRONG_ADDRESS,
-} from "./scamScript";
+import type { ScamScript } from "./scamScript";
 
 /** Scams that pose as a company. */
 export const BUSINESS_SCRIPTS = {
   deliveryFee: {
     scamType: "delivery_fee",
     combinations: [
+      { points: 11, requires: "parcel deliveryProblem @payment|cardDetailsRequest @link" },
+      { points: 5, requires: "parcel deliveryProblem cardDetailsRequest|@unusualPayment" },
+      { points: 5, requires: "parcel @payment unverifiedLink" },
       {
-        points: 11,
-        requires: ["parcel", "deliveryProblem", [...PAYMENT, "cardDetailsRequest"], LINK],
+        points: 10,
+        requires: "parcel|deliveryProblem amount unverifiedLink",
+        unless: "promotion|receipt",
       },
-      {
-        points: 5,
-        requires: ["parcel", "deliveryProblem", ["cardDetailsRequest", ...UNUSUAL_PAYMENT]],
-      },
-      { points: 5, requires: ["parcel", PAYMENT, "unverifiedLink"] },
     ],
     claim: "{This says|They say} there is a fee to pay on a parcel.",
     senderClaim: "{This claims|They claim} to be from {sender} and {asks|ask} for a parcel fee.",
@@ -34,12 +23,11 @@ export const BUSINESS_SCRIPTS = {
   deliveryProblem: {
     scamType: "delivery_fee",
     combinations: [
-      { points: 9, requires: ["parcel", "deliveryProblem", "unverifiedLink"] },
-      {
-        points: 6,
-        requires: ["parcel", "deliveryProblem", ["hiddenLink", "keypadRequest", ...DETAILS]],
-      },
-      { points: 4, requires: ["parcel", WRONG_ADDRESS] },
+      { points: 9, requires: "parcel deliveryProblem unverifiedLink" },
+      { points: 6, requires: "parcel deliveryProblem hiddenLink|keypadRequest|@details" },
+      { points: 4, requires: "parcel @wrongAddress" },
+      { points: 8, requires: "deliveryProblem unverifiedLink" },
+      { points: 0, requires: "parcel @link|deliveryProblem" },
     ],
     claim: "{This claims|They claim} to have news of a parcel.",
     senderClaim: "{This claims|They claim} to be from {sender}, about a parcel.",
@@ -50,33 +38,28 @@ export const BUSINESS_SCRIPTS = {
   safeAccount: {
     scamType: "bank_impersonation",
     combinations: [
-      { points: 12, requires: ["moveMoney", ["bank", "unusualActivity", "namedSender"]] },
+      { points: 12, requires: "moveMoney bank|unusualActivity|namedSender" },
       {
         points: 11,
-        requires: [
-          ["bank", "police"],
-          ["bulkTransfer", "handover"],
-          [
-            "unusualActivity",
-            "investigationHelp",
-            "secrecy",
-            "coverStory",
-            "accountProblem",
-            "stayOnLine",
-            "secretRequest",
-            "unexpectedContact",
-          ],
-        ],
+        requires:
+          "bank|police bulkTransfer|handover unusualActivity|investigationHelp|secrecy|coverStory|accountProblem|stayOnLine|secretRequest|unexpectedContact",
+      },
+      { points: 7, requires: "bank|police handover|investigationHelp" },
+      { points: 7, requires: "bank bulkTransfer byCall" },
+      { points: 4, requires: "moveMoney" },
+      {
+        points: 10,
+        requires:
+          "bank|police|officialTheme transferTheme|bulkTransfer moneyTheme theftTheme destinationTheme|described|bulkTransfer",
       },
       {
-        points: 7,
-        requires: [
-          ["bank", "police"],
-          ["handover", "investigationHelp"],
-        ],
+        points: 10,
+        requires:
+          "bank|police|officialTheme transferTheme destinationTheme moneyTheme described|bulkTransfer",
       },
-      { points: 7, requires: ["bank", "bulkTransfer", "byCall"] },
-      { points: 4, requires: ["moveMoney"] },
+      { points: 8, requires: "bank|police bulkTransfer officialTheme|described|secrecy" },
+      { points: 8, requires: "investigationHelp moneyTheme" },
+      { points: 0, requires: "bank|police transferTheme theftTheme|destinationTheme" },
     ],
     claim: "Someone claims to be helping your bank protect your money.",
     trick: "Money that you move or hand over goes straight to them.",
@@ -88,37 +71,30 @@ export const BUSINESS_SCRIPTS = {
     combinations: [
       {
         points: 10,
-        requires: [
-          "bank",
-          ["unusualActivity", "accountProblem", "disownPrompt", "verifyRequest", ...DETAILS],
-          "unverifiedLink",
-        ],
+        requires:
+          "bank unusualActivity|accountProblem|disownPrompt|verifyRequest|@details unverifiedLink",
       },
       {
         points: 8,
-        requires: [
-          "bank",
-          ["unusualActivity", "accountProblem", "verifyRequest", ...DETAILS],
-          "hiddenLink",
-        ],
+        requires: "bank unusualActivity|accountProblem|verifyRequest|@details hiddenLink",
       },
       {
         points: 7,
-        requires: [
-          "bank",
-          ["unusualActivity", "accountProblem", "identityRequest"],
-          [
-            ...PHONE,
-            "cardDetailsRequest",
-            "secretRequest",
-            "approvalRequest",
-            "relayRequest",
-            "installRequest",
-          ],
-        ],
+        requires:
+          "bank unusualActivity|accountProblem|identityRequest @phone|cardDetailsRequest|secretRequest|approvalRequest|relayRequest|installRequest",
       },
-      { points: 6, requires: ["bank", "disownPrompt", PHONE], unless: ["accountReference"] },
-      { points: 6, requires: ["bank", [...WRONG_ADDRESS, "secretRequest", "approvalRequest"]] },
+      { points: 6, requires: "bank disownPrompt @phone", unless: "accountReference" },
+      { points: 6, requires: "bank @wrongAddress|secretRequest|approvalRequest" },
+      {
+        points: 10,
+        requires:
+          "described bank theftTheme|unusualActivity ownDetailsTheme|codeTheme|controlTheme",
+      },
+      {
+        points: 0,
+        requires:
+          "bank @route|unusualActivity|accountProblem namedSender|genericGreeting|theftTheme",
+      },
     ],
     claim: "{This claims|They claim} to be from your bank.",
     senderClaim: "{This claims|They claim} to be from {sender}, about your account.",
@@ -129,8 +105,16 @@ export const BUSINESS_SCRIPTS = {
   codeTheft: {
     scamType: "code_theft",
     combinations: [
-      { points: 13, requires: ["codeRequest"] },
-      { points: 12, requires: ["incomingCode", "relayRequest"], unless: ["codeDelivery"] },
+      { points: 13, requires: "codeRequest" },
+      { points: 12, requires: "incomingCode relayRequest", unless: "codeDelivery" },
+      {
+        points: 11,
+        requires: "codeTheme arrivalTheme|incomingCode passOnTheme|relayRequest",
+        unless: "codeDelivery",
+      },
+      { points: 11, requires: "codeDelivery relayRequest unsavedNumber|phoneNumber|listing" },
+      { points: 9, requires: "described passOnTheme codeTheme|ownDetailsTheme contactTheme" },
+      { points: 8, requires: "relayRequest codeMention apologyTheme|errandTheme|unsavedNumber" },
     ],
     claim: "Someone has made up a reason to ask for a code.",
     trick: "That code would let them into your account.",
@@ -143,16 +127,25 @@ export const BUSINESS_SCRIPTS = {
   techSupport: {
     scamType: "tech_support",
     combinations: [
-      { points: 10, requires: [["deviceProblem", "techCompany"], "remoteAccessRequest"] },
+      { points: 10, requires: "deviceProblem|techCompany remoteAccessRequest" },
       {
         points: 9,
-        requires: [
-          "deviceProblem",
-          [...PHONE, ...PAYMENT, ...DETAILS, "installRequest", "unexpectedContact", "stayOnLine"],
-        ],
+        requires:
+          "deviceProblem @phone|@payment|@details|installRequest|unexpectedContact|stayOnLine",
       },
-      { points: 6, requires: ["deviceProblem", ["techCompany", ...LINK], ["byCall", ...PRESSURE]] },
-      { points: 4, requires: ["remoteAccessRequest"] },
+      { points: 6, requires: "deviceProblem techCompany|@link byCall|@pressure" },
+      { points: 4, requires: "remoteAccessRequest" },
+      {
+        points: 11,
+        requires:
+          "deviceTheme faultTheme|deviceProblem techCompany|unexpectedContact controlTheme|moneyTheme|@phone",
+      },
+      {
+        points: 10,
+        requires: "described deviceTheme faultTheme|techCompany controlTheme|moneyTheme",
+      },
+      { points: 9, requires: "described techCompany deviceProblem|faultTheme contactTheme" },
+      { points: 0, requires: "deviceProblem" },
     ],
     claim: "{This claims|They claim} there is a problem that only they can fix.",
     trick: "The aim is to get into your device, or charge you for a fake repair.",
@@ -167,28 +160,36 @@ export const BUSINESS_SCRIPTS = {
     combinations: [
       {
         points: 9,
-        requires: [
-          "surpriseCharge",
-          "cancelByPhone",
-          [
-            "techCompany",
-            "disownPrompt",
-            "urgency",
-            "freeEmailAddress",
-            "keypadRequest",
-            "genericGreeting",
-          ],
-        ],
-        unless: ["appointment"],
+        requires:
+          "surpriseCharge cancelByPhone techCompany|disownPrompt|urgency|freeEmailAddress|keypadRequest|genericGreeting",
+        unless: "appointment",
       },
       {
         points: 7,
-        requires: ["surpriseCharge", "disownPrompt", [...PHONE, ...LINK]],
-        unless: ["accountReference"],
+        requires: "surpriseCharge disownPrompt @phone|@link",
+        unless: "accountReference",
       },
-      { points: 7, requires: ["surpriseCharge", ["techCompany", "freeEmailAddress"], PHONE] },
-      { points: 6, requires: ["surpriseCharge", "keypadRequest"] },
-      { points: 4, requires: ["surpriseCharge", "cancelByPhone"], unless: ["appointment"] },
+      { points: 7, requires: "surpriseCharge techCompany|freeEmailAddress @phone" },
+      { points: 6, requires: "surpriseCharge keypadRequest" },
+      { points: 4, requires: "surpriseCharge cancelByPhone", unless: "appointment" },
+      {
+        points: 10,
+        requires:
+          "chargeTheme amount objectionTheme phoneNumber|keypadRequest namedSender|techCompany|freeEmailAddress|urgency|keypadRequest",
+        unless: "appointment|accountReference",
+      },
+      {
+        points: 10,
+        requires: "described chargeTheme objectionTheme ownDetailsTheme|controlTheme|keypadRequest",
+      },
+      {
+        points: 9,
+        requires:
+          "surpriseCharge disownPrompt|objectionTheme phoneNumber techCompany|urgency|freeEmailAddress",
+        unless: "accountReference|appointment",
+      },
+      { points: 8, requires: "techCompany amount disownPrompt @phone" },
+      { points: 0, requires: "surpriseCharge|chargeTheme objectionTheme" },
     ],
     claim: "{This says|They say} you are being charged for something.",
     senderClaim: "{This uses|They use} the name {sender} and {says|say} you are being charged.",
@@ -201,10 +202,17 @@ export const BUSINESS_SCRIPTS = {
     combinations: [
       {
         points: 11,
-        requires: ["returnOverpayment", ["refundOffer", "remoteAccessRequest", ...UNUSUAL_PAYMENT]],
-        unless: ["listing"],
+        requires: "returnOverpayment refundOffer|remoteAccessRequest|@unusualPayment",
+        unless: "listing",
       },
-      { points: 4, requires: ["returnOverpayment", "amount"] },
+      { points: 4, requires: "returnOverpayment amount" },
+      {
+        points: 10,
+        requires:
+          "surplusTheme giveBackTheme amount instantPayment|cardCodeTheme|refundOffer|controlTheme|chequeTheme|described",
+      },
+      { points: 9, requires: "described refundOffer surplusTheme" },
+      { points: 0, requires: "surplusTheme giveBackTheme" },
     ],
     claim: "Someone says they paid you too much, or paid you by mistake.",
     trick: "Their payment is fake, but money that you send back is real.",
@@ -214,17 +222,13 @@ export const BUSINESS_SCRIPTS = {
   refund: {
     scamType: "refund",
     combinations: [
-      {
-        points: 11,
-        requires: ["refundOffer", ["remoteAccessRequest", "approvalRequest", "upfrontFee"]],
-      },
+      { points: 11, requires: "refundOffer remoteAccessRequest|approvalRequest|upfrontFee" },
       {
         points: 8,
-        requires: [
-          "refundOffer",
-          [...LINK, ...DETAILS, "keypadRequest", "installRequest", "freeEmailAddress"],
-        ],
+        requires: "refundOffer @link|@details|keypadRequest|installRequest|freeEmailAddress",
       },
+      { points: 9, requires: "described refundOffer deviceTheme|ownDetailsTheme|controlTheme" },
+      { points: 0, requires: "refundOffer" },
     ],
     claim: "{This says|They say} you are owed money.",
     senderClaim: "{This claims|They claim} to be from {sender} and {says|say} you are owed money.",
@@ -237,22 +241,21 @@ export const BUSINESS_SCRIPTS = {
     combinations: [
       {
         points: 12,
-        requires: [
-          "utility",
-          "disconnection",
-          ["sameDayDeadline", ...UNUSUAL_PAYMENT],
-          [...PAYMENT, ...DETAILS, "billingProblem"],
-        ],
+        requires:
+          "utility disconnection sameDayDeadline|@unusualPayment @payment|@details|billingProblem",
       },
-      { points: 8, requires: ["utility", "disconnection", "sameDayDeadline", "bill", PHONE] },
+      { points: 8, requires: "utility disconnection sameDayDeadline bill @phone" },
       {
         points: 6,
-        requires: [
-          "utility",
-          "disconnection",
-          [...WRONG_ADDRESS, ...DETAILS, "keypadRequest", "instantPayment"],
-        ],
+        requires: "utility disconnection @wrongAddress|@details|keypadRequest|instantPayment",
       },
+      {
+        points: 10,
+        requires:
+          "utility cutOffTheme sameDayDeadline|urgency|instantPayment|@wrongAddress moneyTheme|bill described|@route|unsavedNumber",
+      },
+      { points: 8, requires: "disconnection keypadRequest" },
+      { points: 0, requires: "utility cutOffTheme" },
     ],
     claim: "{This says|They say} your supply or line is about to be cut off.",
     trick: "The threat is meant to make you pay before you can check.",
@@ -262,14 +265,11 @@ export const BUSINESS_SCRIPTS = {
   paymentRedirection: {
     scamType: "payment_redirection",
     combinations: [
-      {
-        points: 9,
-        requires: [
-          "changedBankDetails",
-          ["urgency", "avoidsContact", "secrecy", "freeEmailAddress"],
-        ],
-      },
-      { points: 4, requires: ["changedBankDetails"] },
+      { points: 9, requires: "changedBankDetails urgency|avoidsContact|secrecy|freeEmailAddress" },
+      { points: 4, requires: "changedBankDetails" },
+      { points: 10, requires: "bankChangeTheme bill|lawyer instantPayment|paymentRequest" },
+      { points: 9, requires: "described bankChangeTheme bill" },
+      { points: 0, requires: "bankChangeTheme bill" },
     ],
     claim: "{This says|They say} that bank details have changed.",
     trick: "Money sent to the new account would go to a thief.",
@@ -281,16 +281,10 @@ export const BUSINESS_SCRIPTS = {
     combinations: [
       {
         points: 9,
-        requires: [
-          "billingProblem",
-          LINK,
-          [...WRONG_ADDRESS, "verifyRequest", "cardDetailsRequest", "accountProblem", "lossThreat"],
-        ],
+        requires:
+          "billingProblem @link @wrongAddress|verifyRequest|cardDetailsRequest|accountProblem|lossThreat",
       },
-      {
-        points: 5,
-        requires: ["billingProblem", ["unverifiedLink", "cardDetailsRequest", "keypadRequest"]],
-      },
+      { points: 5, requires: "billingProblem unverifiedLink|keypadRequest" },
     ],
     claim: "{This says|They say} that one of your payments failed.",
     senderClaim: "{This claims|They claim} to be from {sender} and {says|say} a payment failed.",
@@ -303,30 +297,23 @@ export const BUSINESS_SCRIPTS = {
     combinations: [
       {
         points: 8,
-        requires: [
-          ["accountProblem", "mailboxProblem", "unusualActivity"],
-          [...LINK, ...DETAILS, "keypadRequest", "attachmentPrompt"],
-        ],
+        requires:
+          "accountProblem|mailboxProblem|unusualActivity @link|@details|keypadRequest|attachmentPrompt",
       },
-      { points: 7, requires: [["verifyRequest", ...DETAILS], "unverifiedLink"] },
+      { points: 7, requires: "verifyRequest|@details unverifiedLink" },
       {
         points: 5,
-        requires: [
-          ["accountProblem", "mailboxProblem"],
-          ["verifyRequest", "callRequest", ...WRONG_ADDRESS],
-        ],
+        requires: "accountProblem|mailboxProblem verifyRequest|callRequest|@wrongAddress",
       },
-      { points: 5, requires: [["verifyRequest", "disownPrompt", ...DETAILS], LINK] },
+      { points: 5, requires: "verifyRequest|disownPrompt|@details @link" },
       {
         points: 5,
-        requires: [
-          ORGANIZATION,
-          DETAILS,
-          ["unexpectedContact", "replyRequest", "freeEmailAddress", "byCall"],
-        ],
+        requires: "@organization @details unexpectedContact|replyRequest|freeEmailAddress|byCall",
       },
-      { points: 4, requires: ["attachmentPrompt", [...LINK, "verifyRequest"]] },
-      { points: 3, requires: ["secretRequest"] },
+      { points: 4, requires: "attachmentPrompt @link|verifyRequest" },
+      { points: 3, requires: "secretRequest" },
+      { points: 9, requires: "disownPrompt unverifiedLink" },
+      { points: 0, requires: "accountProblem|mailboxProblem|verifyRequest" },
     ],
     claim: "{This says|They say} one of your accounts needs attention.",
     senderClaim: "{This claims|They claim} to be from {sender}, about your account.",

@@ -1,5 +1,6 @@
 import { AUTHORITY_SCRIPTS } from "./authorityScripts";
 import { BUSINESS_SCRIPTS } from "./businessScripts";
+import { GENERAL_SCRIPTS } from "./generalScripts";
 import { OFFER_SCRIPTS } from "./offerScripts";
 import { PERSONAL_SCRIPTS } from "./personalScripts";
 import type { ScamScript } from "./scamScript";
@@ -9,6 +10,7 @@ const SCRIPTS = {
   ...AUTHORITY_SCRIPTS,
   ...OFFER_SCRIPTS,
   ...BUSINESS_SCRIPTS,
+  ...GENERAL_SCRIPTS,
 };
 
 export type ScamScriptName = keyof typeof SCRIPTS;

@@ -1,27 +1,19 @@
-import {
-  DETAILS,
-  LINK,
-  PAYMENT,
-  PHONE,
-  ROUTE,
-  type ScamScript,
-  UNUSUAL_PAYMENT,
-  WRONG_ADDRESS,
-} from "./scamScript";
+import type { ScamScript } from "./scamScript";
 
 /** Scams that promise money, work or a bargain. */
 export const OFFER_SCRIPTS = {
   moneyRecovery: {
     scamType: "money_recovery",
     combinations: [
+      { points: 12, requires: "lostMoneyFound upfrontFee|remoteAccessRequest|secretRequest" },
+      { points: 5, requires: "lostMoneyFound @payment|@details|@route|unexpectedContact" },
       {
         points: 12,
-        requires: ["lostMoneyFound", ["upfrontFee", "remoteAccessRequest", "secretRequest"]],
+        requires:
+          "lossTheme recoveryTheme feeTheme|controlTheme|ownDetailsTheme|upfrontFee moneyTheme|described",
       },
-      {
-        points: 5,
-        requires: ["lostMoneyFound", [...PAYMENT, ...DETAILS, ...ROUTE, "unexpectedContact"]],
-      },
+      { points: 10, requires: "lossTheme recoveryTheme @route|byMessage" },
+      { points: 0, requires: "lossTheme recoveryTheme" },
     ],
     claim: "Someone says they can get back money that you lost.",
     trick: "They would take a fee and bring nothing back.",
@@ -31,8 +23,14 @@ export const OFFER_SCRIPTS = {
   prize: {
     scamType: "prize",
     combinations: [
-      { points: 11, requires: ["prize", [...PAYMENT, ...DETAILS, "neverEntered", "premiumRate"]] },
-      { points: 6, requires: ["prize", [...ROUTE, "replyRequest", "largeSum", "secrecy"]] },
+      { points: 11, requires: "prize @payment|@details|neverEntered|premiumRate" },
+      { points: 6, requires: "prize @route|replyRequest|largeSum|secrecy" },
+      {
+        points: 10,
+        requires: "winTheme feeTheme|ownDetailsTheme amount|described claimTheme|described|prize",
+      },
+      { points: 8, requires: "winTheme claimTheme @route" },
+      { points: 0, requires: "prize|winTheme" },
     ],
     claim: "{This says|They say} you have won a prize.",
     trick: "The prize is bait to get your money or details.",
@@ -42,23 +40,18 @@ export const OFFER_SCRIPTS = {
   fortune: {
     scamType: "advance_fee",
     combinations: [
-      {
-        points: 12,
-        requires: ["fortune", ["proposedSplit", "upfrontFee"], ["largeSum", "amount"]],
-      },
+      { points: 12, requires: "fortune proposedSplit|upfrontFee largeSum|amount" },
       {
         points: 8,
-        requires: [
-          "fortune",
-          ["largeSum", "amount"],
-          ["secrecy", "falseAssurance", "freeEmailAddress", "genericGreeting", ...DETAILS],
-        ],
+        requires:
+          "fortune largeSum|amount secrecy|falseAssurance|freeEmailAddress|genericGreeting|@details",
       },
-      {
-        points: 6,
-        requires: ["fortune", "largeSum", ["lawyer", "bank", "replyRequest", "charity"]],
-      },
-      { points: 6, requires: ["largeSum", ["proposedSplit", "upfrontFee"]] },
+      { points: 6, requires: "fortune largeSum lawyer|bank|replyRequest|charity" },
+      { points: 6, requires: "largeSum proposedSplit|upfrontFee" },
+      { points: 12, requires: "deathTheme heirTheme largeSum" },
+      { points: 9, requires: "heirTheme largeSum", unless: "scamWarning" },
+      { points: 6, requires: "fortune largeSum" },
+      { points: 0, requires: "fortune|deathTheme largeSum|heirTheme" },
     ],
     claim: "A stranger says that a large sum of money could be yours.",
     trick: "There is no money, only one fee after another.",
@@ -70,15 +63,16 @@ export const OFFER_SCRIPTS = {
     combinations: [
       {
         points: 11,
-        requires: [
-          "onlineTasks",
-          ["blockedWithdrawal", "easyMoney", "jobOffer", ...PAYMENT, "chatAppRequest"],
-        ],
+        requires: "onlineTasks blockedWithdrawal|easyMoney|jobOffer|@payment|chatAppRequest",
       },
-      { points: 8, requires: ["jobOffer", ["upfrontFee", "forwardMoney", ...UNUSUAL_PAYMENT]] },
-      { points: 7, requires: ["jobOffer", "easyMoney"] },
-      { points: 6, requires: ["jobOffer", "chatAppRequest"] },
-      { points: 5, requires: ["easyMoney", [...ROUTE, "replyRequest"]] },
+      { points: 8, requires: "jobOffer upfrontFee|forwardMoney|@unusualPayment" },
+      { points: 7, requires: "jobOffer easyMoney" },
+      { points: 6, requires: "jobOffer chatAppRequest" },
+      { points: 5, requires: "easyMoney @route|replyRequest" },
+      { points: 10, requires: "workTheme effortlessTheme amount" },
+      { points: 10, requires: "workTheme chequeTheme surplusTheme|giveBackTheme" },
+      { points: 7, requires: "workTheme @payment effortlessTheme|upfrontFee" },
+      { points: 0, requires: "jobOffer|workTheme amount|effortlessTheme" },
     ],
     claim: "{This offers|They offer} easy work for good pay.",
     trick: "Jobs like this end with you paying in, and the wages never come.",
@@ -88,31 +82,25 @@ export const OFFER_SCRIPTS = {
   investment: {
     scamType: "investment",
     combinations: [
-      { points: 9, requires: ["investment", ["guaranteedReturn", "blockedWithdrawal"]] },
-      {
-        points: 9,
-        requires: [
-          "investment",
-          ["onlineAcquaintance", "sweetheart"],
-          ["investmentPitch", ...PAYMENT],
-        ],
-      },
+      { points: 9, requires: "investment guaranteedReturn|blockedWithdrawal" },
+      { points: 9, requires: "investment onlineAcquaintance|sweetheart investmentPitch|@payment" },
       {
         points: 6,
-        requires: [
-          "investmentPitch",
-          [...ROUTE, ...PAYMENT, "falseAssurance", "urgency", "replyRequest", "amount"],
-        ],
+        requires: "investmentPitch @route|@payment|falseAssurance|urgency|replyRequest|amount",
       },
       {
         points: 5,
-        requires: [
-          "investment",
-          ["falseAssurance", "chatAppRequest", "unexpectedContact", "cryptoPayment"],
-          ["amount", "urgency"],
-        ],
+        requires:
+          "investment falseAssurance|chatAppRequest|unexpectedContact|cryptoPayment amount|urgency",
       },
-      { points: 3, requires: [["guaranteedReturn", "blockedWithdrawal"]] },
+      { points: 3, requires: "guaranteedReturn|blockedWithdrawal" },
+      {
+        points: 10,
+        requires:
+          "investment gainTheme|investmentPitch exclusiveTheme|courtshipTheme|falseAssurance buyInTheme|upfrontFee|amount",
+      },
+      { points: 8, requires: "investment thirdPartyPayee" },
+      { points: 0, requires: "investment gainTheme|exclusiveTheme|investmentPitch" },
     ],
     claim: "{This offers|They offer} a way to grow your money fast.",
     trick: "The profits are fake, and money that you put in won’t come back.",
@@ -125,15 +113,13 @@ export const OFFER_SCRIPTS = {
   loan: {
     scamType: "loan",
     combinations: [
-      { points: 11, requires: ["loanOffer", ["upfrontFee", ...UNUSUAL_PAYMENT]] },
+      { points: 11, requires: "loanOffer upfrontFee|@unusualPayment" },
       {
         points: 6,
-        requires: [
-          "loanOffer",
-          ["noCreditCheck", "keypadRequest", "chatAppRequest", "riskyLink", ...DETAILS],
-        ],
+        requires: "loanOffer noCreditCheck|keypadRequest|chatAppRequest|riskyLink|@details",
       },
-      { points: 6, requires: ["loanOffer", "urgency", ROUTE] },
+      { points: 6, requires: "loanOffer urgency @route" },
+      { points: 0, requires: "loanOffer" },
     ],
     claim: "{This offers|They offer} you a loan or help with debt.",
     trick: "They would take a fee or your details, and no help would come.",
@@ -143,27 +129,26 @@ export const OFFER_SCRIPTS = {
   marketplace: {
     scamType: "marketplace",
     combinations: [
-      {
-        points: 11,
-        requires: ["listing", ["fakePaymentNotice", "returnOverpayment", "forwardMoney"]],
-      },
-      {
-        points: 9,
-        requires: [
-          "listing",
-          "sightUnseen",
-          [...PAYMENT, "instantPayment", "avoidsContact", ...DETAILS],
-        ],
-      },
+      { points: 11, requires: "listing fakePaymentNotice|returnOverpayment|forwardMoney" },
+      { points: 9, requires: "listing sightUnseen @payment|instantPayment|avoidsContact|@details" },
       {
         points: 5,
-        requires: [
-          "listing",
-          ["avoidsContact", ...UNUSUAL_PAYMENT, "upfrontFee"],
-          ["paymentRequest", "instantPayment"],
-        ],
+        requires: "listing avoidsContact|@unusualPayment|upfrontFee paymentRequest|instantPayment",
       },
-      { points: 2, requires: ["fakePaymentNotice"] },
+      { points: 2, requires: "fakePaymentNotice" },
+      {
+        points: 11,
+        requires:
+          "listing|saleTheme paymentHoldTheme|chequeTheme surplusTheme|giveBackTheme|feeTheme",
+      },
+      {
+        points: 10,
+        requires:
+          "listing distanceTheme|avoidsContact|sightUnseen reserveTheme|instantPayment moneyTheme",
+      },
+      { points: 10, requires: "paymentHoldTheme surplusTheme|giveBackTheme instantPayment" },
+      { points: 8, requires: "listing paymentHoldTheme" },
+      { points: 0, requires: "listing saleTheme|instantPayment|distanceTheme|reserveTheme" },
     ],
     claim: "Someone wants to buy, sell or rent without meeting you.",
     trick: "You would pay first, and then they would vanish.",
@@ -175,7 +160,7 @@ export const OFFER_SCRIPTS = {
   },
   moneyMule: {
     scamType: "other",
-    combinations: [{ points: 4, requires: ["forwardMoney"] }],
+    combinations: [{ points: 4, requires: "forwardMoney" }],
     claim: "Someone wants to send you money to pass on.",
     trick: "The money is fake or stolen, and you would be left to repay it.",
     reason: "That money is often fake or stolen, and you could be left to repay it.",
@@ -184,13 +169,11 @@ export const OFFER_SCRIPTS = {
   freeGift: {
     scamType: "fake_offer",
     combinations: [
-      { points: 11, requires: ["expiringPoints", WRONG_ADDRESS] },
-      { points: 7, requires: ["expiringPoints", LINK] },
-      {
-        points: 7,
-        requires: ["freeGift", [...WRONG_ADDRESS, "upfrontFee", ...DETAILS, "keypadRequest"]],
-      },
-      { points: 5, requires: ["freeGift", "unverifiedLink"] },
+      { points: 11, requires: "expiringPoints @wrongAddress" },
+      { points: 6, requires: "expiringPoints @link" },
+      { points: 7, requires: "freeGift @wrongAddress|upfrontFee|@details|keypadRequest" },
+      { points: 5, requires: "freeGift unverifiedLink" },
+      { points: 0, requires: "freeGift|expiringPoints" },
     ],
     claim: "{This says|They say} there is a gift or reward for you.",
     senderClaim: "{This uses|They use} the name {sender} to offer you a reward.",
@@ -203,20 +186,12 @@ export const OFFER_SCRIPTS = {
     combinations: [
       {
         points: 7,
-        requires: [
-          "coldOffer",
-          [
-            ...DETAILS,
-            "unverifiedLink",
-            "keypadRequest",
-            "replyRequest",
-            "unexpectedContact",
-            "upfrontFee",
-          ],
-        ],
+        requires:
+          "coldOffer @details|unverifiedLink|keypadRequest|replyRequest|unexpectedContact|upfrontFee",
       },
-      { points: 5, requires: ["coldOffer", "urgency", [...PHONE, ...PAYMENT]] },
-      { points: 5, requires: ["premiumRate", [...PHONE, "replyRequest"]] },
+      { points: 5, requires: "coldOffer urgency @phone|@payment" },
+      { points: 5, requires: "premiumRate @phone|replyRequest" },
+      { points: 0, requires: "coldOffer|premiumRate" },
     ],
     claim: "{This pushes|They push} a deal or a claim that you didn’t ask about.",
     trick: "The offer is bait to get your money or details.",

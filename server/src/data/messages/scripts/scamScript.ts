@@ -1,14 +1,16 @@
 import type { ScamType } from "@scamlight/contract";
 
-import type { SignalType } from "../signalRules";
-
 /** Signals that mean more together than apart. */
-export type Combination = {
-  /** Added to the points of the signals themselves. */
+type Combination = {
+  /** Added to the points of the signals. With 0, it only names an item that is flagged anyway. */
   points: number;
-  /** Every entry must be present. A nested list is satisfied by any of its members. */
-  requires: (SignalType | SignalType[])[];
-  unless?: SignalType[];
+  /**
+   * Signal types separated by spaces, all of which must be present, in any order. As in a phrase,
+   * "a|b" is either type, and "@link" is any type of that group in signalGroups.ts.
+   */
+  requires: string;
+  /** Alternatives, any of which rules the combination out. */
+  unless?: string;
 };
 
 /** One way in which a scam is commonly run. Its text takes the placeholders of a SignalRule. */
@@ -26,34 +28,3 @@ export type ScamScript = {
   /** How to find out the truth, or what to do about this scam in particular. */
   steps: string[];
 };
-
-export const LINK: SignalType[] = ["unverifiedLink", "hiddenLink"];
-export const PHONE: SignalType[] = ["callRequest", "keypadRequest"];
-export const WRONG_ADDRESS: SignalType[] = [
-  "senderLinkMismatch",
-  "senderEmailMismatch",
-  "deceptiveEmailAddress",
-  "deceptiveLink",
-  "riskyLink",
-];
-/** Ways to respond that lead to the sender, whoever that is. */
-export const ROUTE: SignalType[] = [...LINK, ...PHONE, "freeEmailAddress", "chatAppRequest"];
-
-export const UNUSUAL_PAYMENT: SignalType[] = [
-  "giftCardPayment",
-  "giftCardPurchase",
-  "cryptoPayment",
-  "untraceablePayment",
-  "handover",
-];
-export const PAYMENT: SignalType[] = ["paymentRequest", "upfrontFee", ...UNUSUAL_PAYMENT];
-export const DETAILS: SignalType[] = ["cardDetailsRequest", "identityRequest", "secretRequest"];
-export const PRESSURE: SignalType[] = ["urgency", "lossThreat", "arrestThreat", "stayOnLine"];
-export const AUTHORITY: SignalType[] = ["taxOffice", "government", "police"];
-export const ORGANIZATION: SignalType[] = [
-  ...AUTHORITY,
-  "bank",
-  "techCompany",
-  "utility",
-  "namedSender",
-];
