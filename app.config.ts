@@ -11,11 +11,13 @@ import packageJson from "./package.json";
 const APP_ID = "app.scamlight.mobile";
 const BRAND_COLOR = "#10214B";
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
-if (process.env.NODE_ENV === "production" && !/^https:\/\/\S+$/.test(apiUrl)) {
-  throw new Error(
-    `EXPO_PUBLIC_API_URL must be the https:// address of the Scamlight API in a production build; received "${apiUrl}".`,
-  );
+function assertProductionApiUrl(): void {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? "";
+  if (process.env.NODE_ENV === "production" && !/^https:\/\/\S+$/.test(apiUrl)) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be the https:// address of the Scamlight API in a production build; received "${apiUrl}".`,
+    );
+  }
 }
 
 /** Has Google Play services download the text recognition model at install, not at first use. */
@@ -137,4 +139,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withLargerAsyncStorage(withTextRecognitionModel(config));
+/** A function, because Expo sets NODE_ENV and reads .env only after it has loaded this module. */
+export default function createConfig(): ExpoConfig {
+  assertProductionApiUrl();
+  return withLargerAsyncStorage(withTextRecognitionModel(structuredClone(config)));
+}

@@ -3,69 +3,62 @@ import type { Entitlement } from "@scamlight/contract";
 import type { AppDriver } from "../support/appDriver";
 import type { ScreenStates } from "./screenStates";
 
-async function openPaywall(app: AppDriver): Promise<void> {
-  await app.launch({ freeChecksUsed: 5 });
-  await app.tapButton("Text");
-}
-
 async function openHomeWithPlan(app: AppDriver, state: Entitlement["state"]): Promise<void> {
-  await openPaywall(app);
-  await app.tapButton("Start free trial");
-  await app.waitForText("Check a message");
+  await app.launchAsSubscriber();
   await app.server.setSubscriptionState(state);
   await app.page.reload();
 }
 
 export const PLAN_STATES: ScreenStates = {
   paywall: async (app) => {
-    await openPaywall(app);
+    await app.launchPaywall();
     await app.waitForText("7 days free");
   },
   "paywall-loading": async (app) => {
     await app.stallRequests("**/offers");
-    await openPaywall(app);
+    await app.launchPaywall();
   },
   "paywall-without-trial": async (app) => {
     await app.server.configureStore({ isTrialEligible: false });
-    await openPaywall(app);
+    await app.launchPaywall();
     await app.waitForText("Annual");
   },
   "paywall-store-unavailable": async (app) => {
     await app.server.configureStore({ isAvailable: false });
-    await openPaywall(app);
+    await app.launchPaywall();
     await app.waitForText("We can't reach the store");
   },
   "paywall-purchasing": async (app) => {
     await app.stallRequests("**/purchases");
-    await openPaywall(app);
+    await app.launchPaywall();
     await app.tapButton("Start free trial");
   },
   "paywall-pending": async (app) => {
     await app.server.configureStore({ nextOutcome: "pending" });
-    await openPaywall(app);
+    await app.launchPaywall();
     await app.tapButton("Start free trial");
     await app.waitForText("Waiting for approval");
   },
   "paywall-failed": async (app) => {
     await app.server.configureStore({ nextOutcome: "failed" });
-    await openPaywall(app);
+    await app.launchPaywall();
     await app.tapButton("Start free trial");
     await app.waitForText("The purchase didn't go through");
   },
   "paywall-unconfirmed": async (app) => {
     await app.page.route("**/entitlement", (route) => route.abort());
-    await openPaywall(app);
+    await app.launchPaywall();
     await app.tapButton("Start free trial");
     await app.waitForText("Your purchase went through");
   },
   "paywall-restored": async (app) => {
     await app.server.setSubscriptionState("active");
-    await openPaywall(app);
+    await app.launchPaywall();
     await app.tapButton("Restore");
     await app.waitForText("Your plan is restored");
   },
   "paywall-nothing-to-restore": async (app) => {
-    await openPaywall(app);
+    await app.launchPaywall();
     await app.tapButton("Restore");
     await app.waitForText("We found no plan to restore");
   },

@@ -76,6 +76,19 @@ export class AppDriver {
     }
   }
 
+  /** Launches with no free check left, and taps the Text tile. */
+  async launchPaywall(): Promise<void> {
+    await this.launch({ freeChecksUsed: 5 });
+    await this.tapButton("Text");
+  }
+
+  /** Starts the annual trial with a test payment, and returns to Home. */
+  async launchAsSubscriber(): Promise<void> {
+    await this.launchPaywall();
+    await this.tapButton("Start free trial");
+    await this.tapButton("Back");
+  }
+
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole("button", { name, exact: true });
   }
@@ -91,6 +104,10 @@ export class AppDriver {
 
   getVerdictBanner(): Locator {
     return this.page.getByRole("heading", { name: /% sure/ });
+  }
+
+  getCardItems(cardTitle: string): Locator {
+    return this.getText(cardTitle).locator("..").getByRole("listitem");
   }
 
   getHistoryRows(): Locator {
