@@ -62,30 +62,29 @@ async function selectFreeChecksUsed(database: Knex, installIdHash: string): Prom
 
 /** The row lock of the upsert makes concurrent checks compete for the last free one in turn. */
 async function incrementFreeChecksUsed(database: Knex, installIdHash: string): Promise<number> {
-  const [row] = await database<InstallRow>("installs")
-    .insert({ install_id_hash: installIdHash, free_checks_used: 1 })
-    .onConflict("install_id_hash")
-    .merge({ free_checks_used: database.raw("installs.free_checks_used + 1") })
-    .where("installs.free_checks_used", "<", FREE_CHECK_LIMIT)
-    .returning("free_checks_used");
+  const { rows } = await database.raw<{ rows: InstallRow[] }>(
+    `INSERT INTO installs (install_id_hash, free_checks_used) VALUES (?, 1)
+     ON CONFLICT (install_id_hash) DO UPDATE
+     SET free_checks_used = installs.free_checks_used + 1
+     WHERE installs.free_checks_used < ?
+     RETURNING *`,
+    [installIdHash, FREE_CHECK_LIMIT],
+  );
 
-  if (row === undefined) {
+  if (rows[0] === undefined) {
     throw new QuotaExceededError();
   }
-  return row.free_checks_used;
+  return rows[0].free_checks_used;
 }
 
 /** Returns the replay number of this run: 0 for a new check, and again after the last replay. */
 async function recordRun(database: Knex, installIdHash: string, digest: string): Promise<number> {
-  const [row] = await database<ChargedCheckRow>("charged_checks")
-    .insert({ install_id_hash: installIdHash, digest })
-    .onConflict(["install_id_hash", "digest"])
-    .merge({
-      replay_count: database.raw(
-        "CASE WHEN charged_checks.replay_count < ? THEN charged_checks.replay_count + 1 ELSE 0 END",
-        [MAX_REPLAY_COUNT],
-      ),
-    })
-    .returning("replay_count");
-  return row?.replay_count ?? 0;
+  const { rows } = await database.raw<{ rows: [{ replay_count: number }] }>(
+    `INSERT INTO charged_checks AS stored (install_id_hash, digest) VALUES (?, ?)
+     ON CONFLICT (install_id_hash, digest) DO UPDATE
+     SET replay_count = CASE WHEN stored.replay_count < ? THEN stored.replay_count + 1 ELSE 0 END
+     RETURNING replay_count`,
+    [installIdHash, digest, MAX_REPLAY_COUNT],
+  );
+  return rows[0].replay_count;
 }
