@@ -55,6 +55,16 @@ describe.each([
   });
 });
 
+describe("a check whose body has no install id", () => {
+  it("gives 401", async () => {
+    const { url } = await startTestServer(databaseUrl);
+
+    const response = await postCheck(url, randomUUID(), { installId: undefined });
+
+    expect(response.status).toBe(401);
+  });
+});
+
 describe("an install id in upper case", () => {
   it("shares the quota of its lower-case form", async () => {
     const { url } = await startTestServer(databaseUrl);

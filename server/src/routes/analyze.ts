@@ -13,6 +13,8 @@ import { hashInstallId, requireInstallId } from "../middleware/installId";
 import { parseInput } from "../middleware/parseInput";
 import type { QuotaService } from "../quotaService";
 
+/** An installId that is not a string fails the comparison with the header, which gives 401. */
+const bodySchema = analysisRequestSchema.extend({ installId: z.string().catch("") });
 const idempotencyKeySchema = z.uuid().toLowerCase().optional();
 
 type AnalyzeRouterDependencies = { model: VerdictModel; quotaService: QuotaService };
@@ -23,7 +25,7 @@ export function createAnalyzeRouter({ model, quotaService }: AnalyzeRouterDepend
   /** POST /analyze. The content stays in memory, for the duration of the request. */
   router.post("/", async (request, response) => {
     const abortSignal = createDisconnectSignal(response);
-    const body = parseInput(analysisRequestSchema, request.body);
+    const body = parseInput(bodySchema, request.body);
     response.locals.inputType = body.inputType;
 
     const idempotencyKey = parseInput(

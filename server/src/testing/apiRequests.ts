@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { EventBatch, UsageEvent } from "@scamlight/contract";
 import request, { type Test } from "supertest";
 
-export const SCAM_TEXT = "Your parcel is held, pay 1.99 at bit.ly/xyz within 2 hours";
+const SCAM_TEXT = "Your parcel is held, pay 1.99 at bit.ly/xyz within 2 hours";
 
 /** Posts a valid text check. bodyOverrides replaces fields of its body. */
 export function postCheck(serverUrl: string, installId: string, bodyOverrides: object = {}): Test {
