@@ -73,15 +73,17 @@ function printTimePerLink(inputs: string[]): void {
   const passCount = Math.ceil(MIN_TIMED_LINK_COUNT / inputs.length);
   const timedInputs = Array.from({ length: passCount }, () => inputs).flat();
 
-  const startMs = performance.now();
+  // CPU time, unlike elapsed time, changes little with other load on the machine.
+  const startUsage = process.cpuUsage();
   for (const input of timedInputs) {
     const url = parseLink(input);
     if (url !== null) {
       analyzeLink(url, "text");
     }
   }
-  const meanMs = (performance.now() - startMs) / timedInputs.length;
-  console.log(`  Mean time per link, without a model: ${meanMs.toFixed(2)} ms`);
+  const { user, system } = process.cpuUsage(startUsage);
+  const meanMs = (user + system) / 1000 / timedInputs.length;
+  console.log(`  Mean CPU time per link, without a model: ${meanMs.toFixed(2)} ms`);
 }
 
 async function printValidationAccuracy(

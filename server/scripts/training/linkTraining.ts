@@ -15,7 +15,7 @@ import type { CorpusLink } from "./linkCorpus";
 import { trainLogisticRegression, type TrainingExample } from "./logisticRegression";
 
 /** bucketCount is prime, so that every bit of a hash affects its bucket. */
-const TRAINING_OPTIONS = { bucketCount: 262_139, epochCount: 3, learningRate: 0.4 };
+const TRAINING_OPTIONS = { bucketCount: 262_139, epochCount: 5, learningRate: 0.25 };
 const FOLD_COUNT = 5;
 
 /** For the rules and the classifier together. It leaves room for sampling error below 2%. */

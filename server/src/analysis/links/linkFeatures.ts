@@ -21,53 +21,67 @@ export function extractLinkFeatures(link: LinkParts, signals: LinkSignal[]): Fea
   ];
 }
 
-function extractHostFeatures({
-  chosenText,
-  siteName,
-  suffix,
-  isSharedHost,
-}: LinkParts): FeatureGroups {
+function extractHostFeatures(link: LinkParts): FeatureGroups {
+  const { chosenText, siteName, suffix, isSharedHost } = link;
   const host = chosenText.replace(/^www\./, "");
   const subdomain = host.slice(0, -siteName.length - 1);
   const words = splitIntoWords(host);
-  const isPublishingHost = PUBLISHING_HOST_DOMAINS.has(suffix);
-  const hosting = isPublishingHost ? "publishing" : isSharedHost ? "shared" : "own";
-  const suffixShape = `${hosting} ${getShape(suffix)} ${Math.min(4, suffix.length)}`;
   const soundPattern = siteName
     .replace(/[aeiouy]/g, "V")
     .replace(/[a-z]/g, "C")
     .replace(/\d/g, "0");
+  const suffixClass = classifySuffix(link);
+  const traits = [
+    `length ${getBucket(siteName.length)}`,
+    `digits ${getBucket(siteName.replace(/\D/g, "").length)}`,
+    `hyphens ${getBucket(siteName.split("-").length)}`,
+    `shape ${getShape(siteName)}`,
+    `randomness ${describeRandomness(siteName)}`,
+    `subdomainShape ${getShape(subdomain)}`,
+    `subdomainLength ${getBucket(subdomain.length)}`,
+    `lures ${words.filter(isLureWord).length}`,
+  ];
 
   return [
     listNgrams("host", `.${host}.`, [2, 3, 4, 5]),
     listNgrams("sounds", `.${soundPattern}.`, [5]),
     words.map((word) => `word ${word}`),
-    isPublishingHost ? [hosting] : [`suffix ${suffix}`, `suffixShape ${suffixShape}`],
-    [
-      `length ${getBucket(siteName.length)}`,
-      `digits ${getBucket(siteName.replace(/\D/g, "").length)}`,
-      `hyphens ${getBucket(siteName.split("-").length)}`,
-      `shape ${getShape(siteName)}`,
-      `randomness ${describeRandomness(siteName)}`,
-      `subdomainShape ${getShape(subdomain)}`,
-      `subdomainLength ${getBucket(subdomain.length)}`,
-      `lures ${words.filter(isLureWord).length}`,
-    ].map((feature) => `${hosting} ${feature}`),
+    [`suffix ${suffixClass === "publishing" ? suffixClass : suffix}`],
+    [`layout ${suffixClass} ${subdomain !== ""}`],
+    // A linear model learns that a trait depends on its setting only from such combined features.
+    traits.map((trait) => `${trait} ${isSharedHost}`),
+    traits.map((trait) => `${trait} ${suffixClass}`),
     subdomain === "" ? [] : [`subdomainRandomness ${describeRandomness(subdomain)}`],
   ];
+}
+
+function classifySuffix({ suffix, isSharedHost, isCheapAddress }: LinkParts): string {
+  if (isSharedHost) {
+    return PUBLISHING_HOST_DOMAINS.has(suffix) ? "publishing" : "shared";
+  }
+  if (isCheapAddress) {
+    return "highAbuse";
+  }
+  if (/\b[a-z]{2}$/.test(suffix)) {
+    return "country";
+  }
+  return suffix === "com" ? "com" : "generic";
 }
 
 function extractPathFeatures({ url }: LinkParts): FeatureGroups {
   const path = url.pathname.slice(0, MAX_PATH_LENGTH);
   const segments = path.split("/").filter(Boolean);
   const words = path.toLowerCase().match(/[a-z]+/g) ?? [];
+  const isScript = path.endsWith(".php");
+  const hasLongToken = /[a-z\d]{24}/i.test(url.search);
 
   return [
     listNgrams("path", path.toLowerCase(), [3, 4]),
     words.map((word) => `pathWord ${word}`),
     segments.map((segment) => `segmentShape ${getShape(segment)}`),
     segments.map((segment) => `segmentRandomness ${describeRandomness(segment)}`),
-    hasStrongLure(words) ? [`pathLure ${path.endsWith(".php")}`] : [],
+    hasStrongLure(words) ? [`pathLure ${isScript}`] : [],
+    url.search === "" ? [] : [`query ${isScript} ${url.search.includes("=")} ${hasLongToken}`],
   ];
 }
 
