@@ -1,8 +1,8 @@
 import type { TextRange } from "@scamlight/contract";
 
+import { EMERGENCY_RULES } from "../data/messages/emergencyRules";
 import messageWeights from "../data/messages/messageWeights.json" with { type: "json" };
 import { SIGNAL_RULES } from "../data/messages/signalRules";
-import { EMERGENCY_RULES } from "../data/messages/situationRules";
 import type { AnalysisItem } from "./analysisItem";
 import { listRedFlags } from "./explanation/listRedFlags";
 import type { LinkReport } from "./links/linkSignal";

@@ -37,9 +37,9 @@ function explainVerdict(
   const defaultType = report.links[0]?.verdict === "scam" ? "fake_website" : "other";
   const scamType = report.scriptName === null ? null : SCAM_SCRIPTS[report.scriptName].scamType;
   return {
-    explanation: explainFlaggedItem(report, verdict),
+    explanation: explainFlaggedItem(report),
     redFlags: redFlags.length > 0 ? redFlags : ["We can’t confirm who it is from"],
-    nextSteps: listNextSteps(item, report, verdict),
+    nextSteps: listNextSteps(report, verdict, item.locale),
     scamType: scamType ?? (verdict === "scam" ? defaultType : null),
   };
 }

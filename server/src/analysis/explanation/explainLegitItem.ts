@@ -1,37 +1,64 @@
+import type { Channel } from "@scamlight/contract";
+
 import { LEGIT_KINDS } from "../../data/messages/legitKinds";
 import { SIGNAL_GROUPS } from "../../data/messages/signalGroups";
-import { SIGNAL_RULES } from "../../data/messages/signalRules";
+import { SIGNAL_RULES, type SignalType } from "../../data/messages/signalRules";
 import type { AnalysisItem, Assessment } from "../analysisItem";
+import { hasAnyType } from "../messages/hasAnyType";
 import type { SignalReport } from "../signalReport";
 import { fillTemplate } from "./fillTemplate";
 
 type LegitExplanation = Pick<Assessment, "explanation" | "nextSteps">;
 
 const EMERGENCY_EXPLANATION: LegitExplanation = {
-  explanation: "We saw no sign of a scam, but this sounds serious. Please get help now.",
+  explanation: "We found nothing suspicious, but this sounds serious. Please get help now.",
   nextSteps: ["Ask someone you trust to be with you"],
 };
 
+const EVERYDAY_NAMES: Record<Channel, string> = {
+  message: "an everyday message",
+  email: "an everyday email",
+  call: "an everyday call",
+  letter: "an everyday letter or note",
+  visit: "an everyday visit",
+  link: "an everyday link",
+};
+
+/** With any of these present, it would be untrue to say that the item asks for nothing. */
+const POSSIBLE_REQUEST_TYPES: SignalType[] = [
+  ...SIGNAL_GROUPS.payment,
+  ...SIGNAL_GROUPS.details,
+  "amount",
+  "bill",
+  "moneyTheme",
+  "ownDetailsTheme",
+  "passOnTheme",
+  "verifyRequest",
+];
+
 /** Returns the best evidence that the item is honest. */
-function getReason({ foundTypes, links }: SignalReport): string {
-  if (foundTypes.includes("officialLinksOnly")) {
-    const owner = links[0]?.summary.brand?.name ?? "government";
+function getReason(report: SignalReport): string {
+  if (hasAnyType(report, ["officialLinksOnly"])) {
+    const owner = report.links[0]?.summary.brand?.name ?? "government";
     return `The link goes to a real ${owner} website.`;
   }
 
-  const reassurance = foundTypes
+  const reassurance = report.foundTypes
     .map((type) => SIGNAL_RULES[type])
     .find(({ points, reason }) => points < 0 && reason !== undefined);
-  const hasRequest = [
-    ...SIGNAL_GROUPS.payment,
-    ...SIGNAL_GROUPS.details,
-    "verifyRequest",
-    "bill",
-  ].some((type) => foundTypes.some((foundType) => foundType === type));
-  const defaultReason = hasRequest
-    ? "{It doesn’t|They didn’t} use the tricks that we see in scams."
-    : "{It doesn’t|They didn’t} ask you to send money, codes or personal details.";
+  const defaultReason = hasAnyType(report, POSSIBLE_REQUEST_TYPES)
+    ? "It doesn’t match the tricks that scams use."
+    : "{It doesn’t|They didn’t} ask for money, codes or personal details.";
   return reassurance?.reason ?? defaultReason;
+}
+
+function listLinkSteps(report: SignalReport): string[] {
+  if (report.links.some(({ summary }) => summary.source === "recognized_text")) {
+    return ["We can’t confirm a web address from a picture. Use one that you already know"];
+  }
+  return hasAnyType(report, [...SIGNAL_GROUPS.link, "senderNamedLink"])
+    ? ["We can’t confirm who owns the link. Open it only if you expected this"]
+    : [];
 }
 
 /** Says what the item seems to be, why it passed, and that nothing suspicious was found. */
@@ -44,21 +71,15 @@ export function explainLegitItem(item: AnalysisItem, report: SignalReport): Legi
     requires.every((type) => report.foundTypes.includes(type)),
   );
   const verb = item.inputType === "describe" ? "sounds" : "looks";
-  const sentences = [
-    ...(kind === undefined ? [] : [`This ${verb} like ${kind.name}.`]),
-    kind?.reason ?? getReason(report),
-    "We found nothing suspicious.",
-  ];
-  const hasUnverifiedLink = SIGNAL_GROUPS.link.some((type) => report.foundTypes.includes(type));
+  const name = kind?.name ?? EVERYDAY_NAMES[report.channel];
+  const reason = fillTemplate(kind?.reason ?? getReason(report), report);
 
   return {
-    explanation: fillTemplate(sentences.join(" "), report),
+    explanation: `This ${verb} like ${name}. ${reason} We found nothing suspicious.`,
     nextSteps: [
       kind?.step ?? "No need to do anything special",
-      ...(hasUnverifiedLink
-        ? ["We can’t confirm who owns the link. Open it only if you expected this"]
-        : []),
-      "If anyone later rushes you for money or a code, check again",
+      ...listLinkSteps(report),
+      kind?.laterStep ?? "If anyone later rushes you for money or a code, check again",
     ],
   };
 }

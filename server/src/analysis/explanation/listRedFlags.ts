@@ -1,5 +1,6 @@
 import { MAX_LIST_ITEM_COUNT, type TextRange } from "@scamlight/contract";
 
+import { OVERLAPPING_TYPES } from "../../data/messages/overlappingTypes";
 import { SIGNAL_RULES, type SignalType } from "../../data/messages/signalRules";
 import type { AnalysisItem } from "../analysisItem";
 import { describeLinkSignals } from "../links/describeLinkSignals";
@@ -11,58 +12,47 @@ type Findings = Omit<SignalReport, "highlightRanges">;
 
 const MAX_QUOTE_LENGTH = 45;
 const MAX_FLAGS_PER_LINK = 2;
-const LINK_REPORT_TYPES: SignalType[] = [
-  "deceptiveLink",
-  "riskyLink",
-  "unusualLink",
-  "shortenedLink",
-];
+/** The flag about wording is the least specific, so it only fills a list that is shorter than this. */
+const MIN_SPECIFIC_FLAG_COUNT = 2;
+const LINK_REPORT_TYPES: SignalType[] = ["deceptiveLink", "riskyLink", "shortenedLink"];
 
-/** The types in one group make the same point, so only the strongest of them is shown. */
-const OVERLAPPING_TYPES: SignalType[][] = [
-  ["deceptiveLink", "senderLinkMismatch", "unverifiedLink"],
-  ["riskyLink", "unusualLink", "shortenedLink", "unverifiedLink"],
-  ["senderEmailMismatch", "freeEmailAddress"],
-  ["giftCardPayment", "giftCardPurchase", "paymentRequest"],
-  ["blockedWithdrawal", "fakePaymentNotice", "upfrontFee", "paymentRequest"],
-  ["moveMoney", "bulkTransfer", "forwardMoney", "returnOverpayment", "paymentRequest"],
-  ["handover", "cashOnly"],
-  ["codeRequest", "relayRequest"],
-  ["secretRequest", "cardDetailsRequest", "verifyRequest"],
-  ["identityRequest", "verifyRequest"],
-  ["arrestThreat", "disconnection", "accountProblem", "mailboxProblem", "lossThreat"],
-  ["cancelByPhone", "callRequest"],
-];
-
-function isRepetition({ type }: Signal, strongerSignals: Signal[]): boolean {
-  return OVERLAPPING_TYPES.some(
-    (types) =>
-      types.includes(type) && strongerSignals.some((signal) => types.includes(signal.type)),
-  );
+function areOverlapping(left: Signal, right: Signal): boolean {
+  return OVERLAPPING_TYPES.some((types) => types.includes(left.type) && types.includes(right.type));
 }
 
-function getQuote(text: string, range: TextRange | null): string {
-  const words = range === null ? "" : text.slice(range.start, range.end).replace(/[\s>]+/g, " ");
-  return words === "" || words.length > MAX_QUOTE_LENGTH ? "" : `: “${words}”`;
+function selectDistinctSignals(signals: Signal[]): Signal[] {
+  const selected: Signal[] = [];
+  for (const signal of signals) {
+    const isFiller = signal.type === "scamWording" && selected.length >= MIN_SPECIFIC_FLAG_COUNT;
+    if (!isFiller && !selected.some((other) => areOverlapping(signal, other))) {
+      selected.push(signal);
+    }
+  }
+  return selected;
+}
+
+function formatQuote(text: string, range: TextRange | null): string {
+  const words = range === null ? "" : text.slice(range.start, range.end);
+  const quote = words.replace(/\p{Cf}/gu, "").replace(/[\s>]+/g, " ");
+  return quote === "" || quote.length > MAX_QUOTE_LENGTH ? "" : `: “${quote}”`;
 }
 
 function describeSignal(item: AnalysisItem, findings: Findings, signal: Signal): string[] {
-  if (LINK_REPORT_TYPES.includes(signal.type)) {
-    return findings.links
-      .filter(({ summary }) => (summary.domain ?? summary.displayHost) === signal.detail)
-      .flatMap(describeLinkSignals)
-      .slice(0, MAX_FLAGS_PER_LINK);
+  const link = findings.links.find(
+    ({ summary }) => (summary.domain ?? summary.displayHost) === signal.detail,
+  );
+  if (link !== undefined && LINK_REPORT_TYPES.includes(signal.type)) {
+    return describeLinkSignals(link).slice(0, MAX_FLAGS_PER_LINK);
   }
 
-  const { redFlag, isQuoted } = SIGNAL_RULES[signal.type];
-  const quote = isQuoted ? getQuote(item.text, signal.range) : "";
-  return redFlag === undefined ? [] : [fillTemplate(redFlag, findings, signal.detail) + quote];
+  const { redFlag = "", isQuoted } = SIGNAL_RULES[signal.type];
+  const quote = isQuoted ? formatQuote(item.text, signal.range) : "";
+  return [fillTemplate(redFlag, findings, signal.detail) + quote];
 }
 
 /** Returns the red flags to show for item, strongest first, each with the words behind it. */
 export function listRedFlags(item: AnalysisItem, findings: Findings): RedFlag[] {
-  return findings.signals
-    .filter((signal, index, signals) => !isRepetition(signal, signals.slice(0, index)))
+  return selectDistinctSignals(findings.signals)
     .flatMap((signal) =>
       describeSignal(item, findings, signal).map((text) => ({ text, range: signal.range })),
     )

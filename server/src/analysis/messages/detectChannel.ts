@@ -4,25 +4,30 @@ import type { SignalType } from "../../data/messages/signalRules";
 import type { AnalysisItem } from "../analysisItem";
 
 const DESCRIBED_CHANNELS: Partial<Record<SignalType, Channel>> = {
+  doorstepCaller: "visit",
   byCall: "call",
   byEmail: "email",
   byLetter: "letter",
   byMessage: "message",
+  onlineAcquaintance: "message",
 };
 
-const EMAIL_HEADER = /^[> ]{0,4}(?:from|subject|re|fwd?):|<[\w.+-]{1,64}@/im;
-/** The clock of a status bar, or the controls of a messaging app. */
-const PHONE_SCREEN = /^\s{0,4}\d{1,2}:\d{2}\b|^(?:text message|imessage|type a message)/im;
+const EMAIL_HEADER = /^[> ]{0,4}(?:subject|re|fwd?):|<[\w.+-]{1,64}@/im;
+/** The clock of a status bar, or the controls of a messaging app or a dialog. */
+const SCREEN_TEXT = /^\s{0,4}\d{1,2}:\d{2}\b|^(?:text message|imessage|type a message|type here)/im;
 /** Pasted text this long, in several lines, is more often an email than a text message. */
 const MIN_EMAIL_LENGTH = 500;
 
 /** A description names the first contact first: "I got a text, so I rang the number". */
 function detectDescribedChannel(foundTypes: SignalType[]): Channel {
-  if (foundTypes.includes("doorstepCaller")) {
+  const [channel] = foundTypes.flatMap((type) => DESCRIBED_CHANNELS[type] ?? []);
+  if (channel !== undefined) {
+    return channel;
+  }
+  if (foundTypes.includes("homeRepair") || foundTypes.includes("tradeTheme")) {
     return "visit";
   }
-  const [channel] = foundTypes.flatMap((type) => DESCRIBED_CHANNELS[type] ?? []);
-  return channel ?? (foundTypes.includes("onlineAcquaintance") ? "message" : "call");
+  return foundTypes.includes("contactTheme") ? "call" : "message";
 }
 
 /** Returns how item reached the user. foundTypes must be in order of first occurrence. */
@@ -33,18 +38,19 @@ export function detectChannel(
   if (inputType === "link" || foundTypes.includes("bareLink")) {
     return "link";
   }
-  if (inputType === "describe") {
+  if (inputType === "describe" || (inputType === "text" && foundTypes.includes("retelling"))) {
     return detectDescribedChannel(foundTypes);
   }
-  if (inputType === "photo" && !PHONE_SCREEN.test(text) && !foundTypes.includes("emailLayout")) {
-    return "letter";
-  }
-  if (EMAIL_HEADER.test(text) || foundTypes.includes("emailLayout")) {
+  if (foundTypes.includes("emailLayout")) {
     return "email";
+  }
+  if (inputType === "photo" && !SCREEN_TEXT.test(text) && !foundTypes.includes("deviceProblem")) {
+    return "letter";
   }
   if (foundTypes.includes("spokenScript")) {
     return "call";
   }
+
   const isLong = inputType === "text" && text.length >= MIN_EMAIL_LENGTH && text.includes("\n");
-  return isLong ? "email" : "message";
+  return isLong || EMAIL_HEADER.test(text) ? "email" : "message";
 }

@@ -20,6 +20,8 @@ const MAX_EMAIL_ADDRESS_COUNT = 4;
 const MAX_HEADER_LENGTH = 40;
 const RECIPIENT_LABEL =
   /\b(?:^to|cc|dear|hi|hello|for|account|id|sent to|user)[:,]?\s[^\n]{0,2}$/im;
+/** 090 and 0871 in the United Kingdom, and 1-900 in North America. */
+const PREMIUM_RATE_NUMBER = /^(?:(?:0|\+44)(?:90\d|871)|\+?1900)\d{7}$/;
 const PAYMENT_QR_CODE =
   /^(?:bitcoin|ethereum|litecoin|monero|tron|solana|upi|payto):|^000201|^BCD\s/i;
 
@@ -50,8 +52,7 @@ function findEmailSignals(text: string, entities: Entity[], sender: Brand | null
 
 function isForeignNumber(phoneNumber: string, locale: string): boolean {
   const region = phoneNumber.startsWith("+") ? (new Intl.Locale(locale).region ?? "") : "";
-  const digits = phoneNumber.replace(/\D/g, "");
-  return isSupportedCountry(region) && !digits.startsWith(getCountryCallingCode(region));
+  return isSupportedCountry(region) && !phoneNumber.startsWith(`+${getCountryCallingCode(region)}`);
 }
 
 function findPhoneSignals({ inputType, text, locale }: AnalysisItem, entities: Entity[]): Signal[] {
@@ -60,8 +61,12 @@ function findPhoneSignals({ inputType, text, locale }: AnalysisItem, entities: E
     .flatMap(({ start, end }) => {
       const isHeader = inputType === "screenshot" && start < MAX_HEADER_LENGTH;
       const types: SignalType[] = [isHeader ? "unsavedNumber" : "phoneNumber"];
-      if (isForeignNumber(text.slice(start, end), locale)) {
+      const phoneNumber = text.slice(start, end).replace(/[^+\d]/g, "");
+      if (isForeignNumber(phoneNumber, locale)) {
         types.push("foreignNumber");
+      }
+      if (PREMIUM_RATE_NUMBER.test(phoneNumber)) {
+        types.push("premiumNumber");
       }
       return types.map((type) => ({ type, range: { start, end } }));
     });

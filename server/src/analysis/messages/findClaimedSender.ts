@@ -1,6 +1,6 @@
 import { type Brand, BRANDS } from "../../data/brands/index";
 import { createPhraseMatcher, type PhraseMatch } from "./phraseMatcher";
-import type { Token } from "./tokenizeText";
+import { isLongText, type Token } from "./tokenizeText";
 
 const BRANDS_BY_NAME = new Map(BRANDS.map((brand) => [brand.name, brand]));
 
@@ -14,12 +14,14 @@ const matcher = createPhraseMatcher(
 
 export const BRAND_WORDS = matcher.words;
 
-const WORDS_BEFORE_SENDER = new Set(["from", "your", "dear", "team"]);
+const WORDS_BEFORE_SENDER = new Set(["from", "dear", "team"]);
 const WORDS_AFTER_SENDER = new Set(
-  "account alert alerts bank billing card customer fraud id member membership notice notification online order payments rewards security subscription support team user wallet".split(
+  "access account alert alerts bank bill billing called credit customer debit delivery fraud id member membership notice notification online order package parcel payments plan points profile rang rewards safety security subscription support team user wallet".split(
     " ",
   ),
 );
+/** Further into a long text, a name is a subject and no longer the sender. */
+const OPENING_TOKEN_COUNT = 30;
 const LABEL_END = /^[ \u00A0]?[:\])}>|]|^[ \u00A0]?[-–][ \u00A0]/;
 const LINE_START = /(?:^|\n)[^\p{L}\d\n]{0,4}$/u;
 
@@ -46,7 +48,8 @@ function isClaim(text: string, tokens: Token[], match: PhraseMatch, brand: Brand
 
 /** Returns the first known organisation that text claims to be from, or null. */
 export function findClaimedSender(text: string, tokens: Token[]): Brand | null {
-  for (const match of matcher.findMatches(tokens)) {
+  const searchedTokens = isLongText(tokens) ? tokens.slice(0, OPENING_TOKEN_COUNT) : tokens;
+  for (const match of matcher.findMatches(searchedTokens)) {
     const brand = BRANDS_BY_NAME.get(match.name);
     if (brand !== undefined && isClaim(text, tokens, match, brand)) {
       return brand;

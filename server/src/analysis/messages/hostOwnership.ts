@@ -1,10 +1,12 @@
+import { BRANDS } from "../../data/brands/index";
 import { analyzeLink } from "../links/analyzeLink";
 import type { LinkReport } from "../links/linkSignal";
 import { parseLink } from "../links/parseLink";
 import { RULE_WORDS } from "./findWordingSignals";
 import type { Token } from "./tokenizeText";
 
-const GENERIC_WORDS = new Set(RULE_WORDS);
+const BRAND_NAMES = new Set(BRANDS.map(({ name }) => name.toLowerCase()));
+const GENERIC_WORDS = new Set(RULE_WORDS.filter((word) => !BRAND_NAMES.has(word)));
 const CAPITAL_LETTER = /\p{Lu}/u;
 const MAX_NAME_WORD_COUNT = 4;
 /** A sender gives its name within this many tokens of the start or the end. */

@@ -2,12 +2,14 @@ import { SCAM_SCRIPTS, type ScamScriptName } from "../../data/messages/scripts";
 import { SIGNAL_GROUPS } from "../../data/messages/signalGroups";
 import { SIGNAL_RULES, type SignalType } from "../../data/messages/signalRules";
 
-export type ScriptMatch = {
+type ScriptMatch = {
   scriptName: ScamScriptName;
   /** The points of the script's strongest satisfied combination. */
   points: number;
   /** The found types that its satisfied combinations use. */
   types: SignalType[];
+  /** How well the script explains the item, compared with other scripts. */
+  fit: number;
 };
 
 const TYPES_BY_NAME = new Map<string, SignalType[]>([
@@ -37,7 +39,24 @@ const PARSED_SCRIPTS = Object.entries(SCAM_SCRIPTS).map(([scriptName, { combinat
   })),
 }));
 
-/** Returns the scripts that foundTypes satisfy. The one that explains the most comes first. */
+/** A type adds this many points to the fit, shared among the scripts that use it. */
+const FIT_POINTS_PER_TYPE = 6;
+
+const SCRIPT_NAMES_BY_TYPE = new Map<SignalType, Set<ScamScriptName>>();
+for (const { scriptName, combinations } of PARSED_SCRIPTS) {
+  for (const type of combinations.flatMap(({ requiredTypes }) => requiredTypes.flat())) {
+    SCRIPT_NAMES_BY_TYPE.set(type, new Set(SCRIPT_NAMES_BY_TYPE.get(type)).add(scriptName));
+  }
+}
+
+function sumFitPoints(scriptName: ScamScriptName, foundTypes: SignalType[]): number {
+  return foundTypes
+    .flatMap((type) => SCRIPT_NAMES_BY_TYPE.get(type) ?? [])
+    .filter((scriptNames) => scriptNames.has(scriptName))
+    .reduce((sum, scriptNames) => sum + FIT_POINTS_PER_TYPE / scriptNames.size, 0);
+}
+
+/** Returns the scripts that foundTypes satisfy, best fit first. */
 export function matchScripts(foundTypes: SignalType[]): ScriptMatch[] {
   const foundTypeSet = new Set(foundTypes);
   const hasAny = (types: SignalType[]): boolean => types.some((type) => foundTypeSet.has(type));
@@ -51,10 +70,12 @@ export function matchScripts(foundTypes: SignalType[]): ScriptMatch[] {
     }
 
     const usedTypes = satisfied.flatMap(({ requiredTypes }) => requiredTypes.flat());
+    const points = Math.max(...satisfied.map((combination) => combination.points));
     return {
       scriptName,
-      points: Math.max(...satisfied.map(({ points }) => points)),
+      points,
+      fit: points + sumFitPoints(scriptName, foundTypes),
       types: foundTypes.filter((type) => usedTypes.includes(type)),
     };
-  }).toSorted((a, b) => b.points - a.points || b.types.length - a.types.length);
+  }).toSorted((a, b) => b.fit - a.fit);
 }

@@ -3,6 +3,7 @@ import {
   MENTION_END_WORDS,
   NEGATION_FILLERS,
   NEGATORS,
+  SENTENCE_START_WORDS,
 } from "../../data/messages/negation";
 import type { PhraseMatch } from "./phraseMatcher";
 import type { Token } from "./tokenizeText";
@@ -32,8 +33,10 @@ export function findMentionedTokens(tokens: Token[], openers: PhraseMatch[]): nu
   return openers.flatMap(({ startIndex, endIndex }) => {
     const followingTokens = tokens.slice(endIndex, endIndex + MAX_MENTION_LENGTH);
     const endOffset = followingTokens.findIndex(
-      ({ word, sentenceIndex }) =>
-        sentenceIndex !== tokens[startIndex]?.sentenceIndex || MENTION_END_WORDS.has(word),
+      ({ word, sentenceIndex }, offset) =>
+        sentenceIndex !== tokens[startIndex]?.sentenceIndex ||
+        MENTION_END_WORDS.has(word) ||
+        (word === "and" && SENTENCE_START_WORDS.has(tokens[endIndex + offset + 1]?.word ?? "")),
     );
     const length = endIndex - startIndex + (endOffset === -1 ? followingTokens.length : endOffset);
     return Array.from({ length }, (_, offset) => startIndex + offset);

@@ -7,6 +7,7 @@ export type Lexicon = { words: Set<string>; wordsBySkeleton: Map<string, string>
 
 const PLAIN_WORD = /^[A-Za-z0-9]*$/;
 const IGNORED_CHARACTERS = /[\p{M}\p{Cf}'‘’ʼ`´]/gu;
+const NON_ASCII_CHARACTER = /\P{ASCII}/gu;
 const BRITISH_SUFFIX = /(?<=[a-z]{4})is(e|ed|es|ing|ation)$/;
 
 /** Each group of characters is confusable, to a reader or to text recognition, with its key. */
@@ -25,12 +26,18 @@ const MIN_UNAMBIGUOUS_LENGTH = 8;
 const MIN_REPAIRABLE_LENGTH = 3;
 const SUBSTITUTED_CHARACTER = /\d|I[a-z]|[a-z]I|[A-Z]l[A-Z]|\P{ASCII}/u;
 
-/** Returns rawWord in lower case and American spelling, without accents or apostrophes. */
+/** Strips before and after decomposing, because an acute accent used as an apostrophe becomes a space. */
+function simplifyCharacters(rawWord: string): string {
+  return rawWord
+    .replace(IGNORED_CHARACTERS, "")
+    .normalize("NFKD")
+    .replace(IGNORED_CHARACTERS, "")
+    .replace(NON_ASCII_CHARACTER, (character) => unhomoglyph(character));
+}
+
+/** Returns rawWord in lower case and American spelling, without accents, apostrophes or homoglyphs. */
 export function normalizeWord(rawWord: string): string {
-  const plainWord = PLAIN_WORD.test(rawWord)
-    ? rawWord
-    : rawWord.replace(IGNORED_CHARACTERS, "").normalize("NFKD").replace(IGNORED_CHARACTERS, "");
-  const word = plainWord.toLowerCase();
+  const word = (PLAIN_WORD.test(rawWord) ? rawWord : simplifyCharacters(rawWord)).toLowerCase();
   return WORD_VARIANTS.get(word) ?? word.replace(BRITISH_SUFFIX, "iz$1");
 }
 
@@ -57,6 +64,5 @@ export function repairWord(rawWord: string, lexicon: Lexicon): string | null {
     return null;
   }
 
-  const latinWord = PLAIN_WORD.test(rawWord) ? rawWord : unhomoglyph(rawWord);
-  return lexicon.wordsBySkeleton.get(getSkeleton(normalizeWord(latinWord))) ?? null;
+  return lexicon.wordsBySkeleton.get(getSkeleton(normalizeWord(rawWord))) ?? null;
 }

@@ -3,6 +3,9 @@ import { normalizeWord } from "./normalizeWord";
 /** One position of a phrase. It matches any of labels, after at most maxGap other words. */
 export type Slot = { labels: Set<string>; isOptional: boolean; maxGap: number };
 
+/** A match is dropped if it follows a word in notAfter, or is followed by a label in notBefore. */
+export type ParsedPhrase = { slots: Slot[]; notAfter: Set<string>; notBefore: Set<string> };
+
 const GAP = /^\.\.(\d+)$/;
 const ENDS_IN_CONSONANT_Y = /[^aeiou]y$/;
 
@@ -37,16 +40,27 @@ function expandAlternative(alternative: string): string[] {
     );
 }
 
+function parseLabels(alternatives: string): Set<string> {
+  return new Set(alternatives.split("|").flatMap(expandAlternative));
+}
+
+function parseExclusion(part = ""): Set<string> {
+  return part.startsWith("!") ? parseLabels(part.slice(1)) : new Set();
+}
+
 /** Parses the phrase syntax that data/messages/wordingRule.ts describes. */
-export function parsePhrase(phrase: string): Slot[] {
+export function parsePhrase(phrase: string): ParsedPhrase {
+  const parts = phrase.split(" ");
   const slots: Slot[] = [];
   let maxGap = 0;
-  for (const part of phrase.split(" ")) {
+  for (const part of parts.filter((candidate) => !candidate.startsWith("!"))) {
     const gapLength = GAP.exec(part)?.[1];
     if (gapLength === undefined) {
-      const isOptional = part.endsWith("?");
-      const alternatives = (isOptional ? part.slice(0, -1) : part).split("|");
-      slots.push({ labels: new Set(alternatives.flatMap(expandAlternative)), isOptional, maxGap });
+      slots.push({
+        labels: parseLabels(part.replace(/\?$/, "")),
+        isOptional: part.endsWith("?"),
+        maxGap,
+      });
     }
     maxGap = Number(gapLength ?? 0);
   }
@@ -56,5 +70,5 @@ export function parsePhrase(phrase: string): Slot[] {
       `phrase must have no optional slot first or after a gap; received "${phrase}".`,
     );
   }
-  return slots;
+  return { slots, notAfter: parseExclusion(parts[0]), notBefore: parseExclusion(parts.at(-1)) };
 }

@@ -1,23 +1,23 @@
 import { NEGATORS } from "../../data/messages/negation";
-import { parsePhrase, type Slot } from "./parsePhrase";
+import { type ParsedPhrase, parsePhrase, type Slot } from "./parsePhrase";
 import type { Token } from "./tokenizeText";
 
 /** Token indexes; endIndex is exclusive. */
-export type PhraseMatch<Name extends string = string> = {
-  name: Name;
+export type PhraseMatch = {
+  name: string;
   startIndex: number;
   endIndex: number;
 };
 
-type PhraseMatcher<Name extends string> = {
+type PhraseMatcher = {
   /** Every word that a phrase or a term uses. */
   words: string[];
   /** Returns the matches in order of startIndex. No match crosses the end of a sentence. */
-  findMatches(tokens: Token[]): PhraseMatch<Name>[];
+  findMatches(tokens: Token[]): PhraseMatch[];
 };
 
-type Phrase<Name> = { name: Name; slots: Slot[] };
-type PhrasesByFirstLabel<Name> = Map<string, Phrase<Name>[]>;
+type Phrase = ParsedPhrase & { name: string };
+type PhrasesByFirstLabel = Map<string, Phrase[]>;
 
 /** A token with the words, compounds and terms that start at it. */
 type Position = { token: Token; spans: { label: string; endIndex: number }[] };
@@ -25,12 +25,16 @@ type Position = { token: Token; spans: { label: string; endIndex: number }[] };
 /** A number, or the masked number of a card or an account: "XX1234". */
 const NUMBER = /^x*\d+$/;
 
-function getLabels(phrases: Phrase<string>[]): string[] {
-  return [...new Set(phrases.flatMap(({ slots }) => slots.flatMap(({ labels }) => [...labels])))];
+function getLabels(phrases: Phrase[]): string[] {
+  const labelSets = phrases.flatMap(({ slots, notBefore }) => [
+    notBefore,
+    ...slots.map(({ labels }) => labels),
+  ]);
+  return [...new Set(labelSets.flatMap((labels) => [...labels]))];
 }
 
-function indexPhrases<Name>(phrases: Phrase<Name>[]): PhrasesByFirstLabel<Name> {
-  const index: PhrasesByFirstLabel<Name> = new Map();
+function indexPhrases(phrases: Phrase[]): PhrasesByFirstLabel {
+  const index: PhrasesByFirstLabel = new Map();
   for (const phrase of phrases) {
     for (const label of phrase.slots[0]?.labels ?? []) {
       index.set(label, [...(index.get(label) ?? []), phrase]);
@@ -75,17 +79,31 @@ function matchSlots(
   return slot.isOptional ? matchSlots(positions, slots, slotIndex + 1, tokenIndex) : null;
 }
 
-function matchPhrases<Name extends string>(
+function isExcluded(
   positions: Position[],
-  phrasesByFirstLabel: PhrasesByFirstLabel<Name>,
-): PhraseMatch<Name>[] {
-  const matches: PhraseMatch<Name>[] = [];
+  { notAfter, notBefore }: ParsedPhrase,
+  startIndex: number,
+  endIndex: number,
+): boolean {
+  const hasLabel = (index: number, neighborIndex: number, labels: Set<string>): boolean =>
+    positions[index]?.token.clauseIndex === positions[neighborIndex]?.token.clauseIndex &&
+    (positions[index]?.spans ?? []).some(({ label }) => labels.has(label));
+  return (
+    hasLabel(startIndex - 1, startIndex, notAfter) || hasLabel(endIndex, endIndex - 1, notBefore)
+  );
+}
+
+function matchPhrases(
+  positions: Position[],
+  phrasesByFirstLabel: PhrasesByFirstLabel,
+): PhraseMatch[] {
+  const matches: PhraseMatch[] = [];
   positions.forEach(({ spans }, startIndex) => {
     for (const span of spans) {
-      for (const { name, slots } of phrasesByFirstLabel.get(span.label) ?? []) {
-        const endIndex = matchSlots(positions, slots, 1, span.endIndex);
-        if (endIndex !== null) {
-          matches.push({ name, startIndex, endIndex });
+      for (const phrase of phrasesByFirstLabel.get(span.label) ?? []) {
+        const endIndex = matchSlots(positions, phrase.slots, 1, span.endIndex);
+        if (endIndex !== null && !isExcluded(positions, phrase, startIndex, endIndex)) {
+          matches.push({ name: phrase.name, startIndex, endIndex });
         }
       }
     }
@@ -105,15 +123,15 @@ function createPosition(token: Token, index: number): Position {
  * Compiles named lists of phrases, which may refer to terms. Phrases and gaps have bounded
  * lengths, so matching time is linear in the number of tokens.
  */
-export function createPhraseMatcher<Name extends string>(
-  phraseLists: { name: Name; phrases: string[] }[],
+export function createPhraseMatcher(
+  phraseLists: { name: string; phrases: string[] }[],
   terms: Record<string, string[]>,
-): PhraseMatcher<Name> {
+): PhraseMatcher {
   const rulePhrases = phraseLists.flatMap(({ name, phrases }) =>
-    phrases.map((phrase) => ({ name, slots: parsePhrase(phrase) })),
+    phrases.map((phrase) => ({ name, ...parsePhrase(phrase) })),
   );
   const termPhrases = Object.entries(terms).flatMap(([name, phrases]) =>
-    phrases.map((phrase) => ({ name: `@${name}`, slots: parsePhrase(phrase) })),
+    phrases.map((phrase) => ({ name: `@${name}`, ...parsePhrase(phrase) })),
   );
   const labels = getLabels([...termPhrases, ...rulePhrases]);
   const unknownTerm = labels.find((label) => label.startsWith("@") && !(label.slice(1) in terms));
@@ -122,7 +140,7 @@ export function createPhraseMatcher<Name extends string>(
   }
   const compoundPhrases = labels
     .filter((label) => label.includes("-"))
-    .map((label) => ({ name: label, slots: parsePhrase(label.replaceAll("-", " ")) }));
+    .map((label) => ({ name: label, ...parsePhrase(label.replaceAll("-", " ")) }));
 
   // Terms contain compounds, and rules contain both, so they are matched in this order.
   const spanIndexes = [indexPhrases(compoundPhrases), indexPhrases(termPhrases)];

@@ -1,7 +1,7 @@
 import type { Verdict } from "@scamlight/contract";
 
 const SUSPICIOUS = { points: 10, riskScore: 0.5 };
-const SCAM = { points: 17, riskScore: 0.9 };
+const SCAM = { points: 21, riskScore: 0.9 };
 
 const VERDICTS_BY_SEVERITY: Verdict[] = ["scam", "suspicious", "legit"];
 

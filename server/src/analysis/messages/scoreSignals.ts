@@ -14,6 +14,8 @@ type Score = {
 /** Scammers copy reassuring wording, so it counts for nothing beside a signal this strong. */
 const DECISIVE_POINTS = 7;
 const MAX_REASSURANCE_POINTS = 14;
+/** A signal that is part of the item's script is listed before a stray one of similar strength. */
+const SCRIPT_RANK_POINTS = 2;
 const WRONG_ADDRESS_TYPES = new Set<SignalType>(SIGNAL_GROUPS.wrongAddress);
 
 function getPoints(type: SignalType): number {
@@ -32,22 +34,28 @@ function getReassurancePoints(foundTypes: SignalType[], countedTypes: SignalType
   return isDecided ? 0 : Math.min(points, MAX_REASSURANCE_POINTS);
 }
 
-/** Adds the points of the signals to those of the best-matching script, less any reassurance. */
+/** Adds the points of the signals to those of the strongest script, less any reassurance. */
 export function scoreSignals(foundTypes: SignalType[]): Score {
   const matches = matchScripts(foundTypes);
   const scriptedTypes = matches.filter(({ points }) => points > 0).flatMap(({ types }) => types);
   const countedTypes = foundTypes.filter(
     (type) => getPoints(type) > 0 && (scriptedTypes.includes(type) || !(type in STORY_RULES)),
   );
-  const warningPoints = sumPoints(countedTypes) + (matches[0]?.points ?? 0);
+  const warningPoints =
+    sumPoints(countedTypes) + Math.max(0, ...matches.map(({ points }) => points));
 
   // A particular script explains an item better than a general one, even with fewer points.
   const script = matches.find(({ scriptName }) => !(scriptName in GENERAL_SCRIPTS)) ?? matches[0];
-  const warningTypes = new Set([...countedTypes, ...(script?.types ?? [])]);
+  const scriptTypes = script?.types ?? [];
+  const getRank = (type: SignalType): number =>
+    getPoints(type) + (scriptTypes.includes(type) ? SCRIPT_RANK_POINTS : 0);
+  const warningTypes = foundTypes
+    .filter((type) => scriptTypes.includes(type) || (getPoints(type) > 0 && !(type in STORY_RULES)))
+    .filter((type) => SIGNAL_RULES[type].redFlag !== undefined);
 
   return {
     points: warningPoints - getReassurancePoints(foundTypes, countedTypes),
     scriptName: script?.scriptName ?? null,
-    warningTypes: [...warningTypes].sort((a, b) => getPoints(b) - getPoints(a)),
+    warningTypes: warningTypes.sort((a, b) => getRank(b) - getRank(a)),
   };
 }

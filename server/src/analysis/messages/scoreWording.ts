@@ -8,6 +8,7 @@ import {
   type HashedClassifier,
   hashFeatures,
 } from "../classifier/hashedClassifier";
+import { hasAnyType } from "./hasAnyType";
 import { isLongText, type Token } from "./tokenizeText";
 
 /**
@@ -47,6 +48,14 @@ const STAKE_TYPES: SignalType[] = [
   "mailboxProblem",
   "attachmentPrompt",
   "replyRequest",
+  "unusualActivity",
+  "deliveryProblem",
+  "prize",
+  "errandTheme",
+  "wrongNumber",
+  "befriending",
+  "newNumber",
+  "genericGreeting",
 ];
 
 const POINTS_AT_EVEN_ODDS = 5;
@@ -70,11 +79,10 @@ export function extractWordingFeatures({ tokens, foundTypes }: Wording): Feature
 }
 
 function computeMixedLogOdds(wording: Wording, { bulk, story }: WordingClassifiers): number {
-  const { inputType, tokens, foundTypes } = wording;
+  const { inputType, tokens } = wording;
   const vector = hashFeatures(extractWordingFeatures(wording), bulk.weights.length);
   const isBulkLike =
-    inputType !== "describe" &&
-    (isLongText(tokens) || ROUTE_TYPES.some((type) => foundTypes.includes(type)));
+    inputType !== "describe" && (isLongText(tokens) || hasAnyType(wording, ROUTE_TYPES));
 
   const bulkShare = (inputType === "text" ? 0.5 : 0) + (isBulkLike ? 0.4 : 0);
   const weight = isBulkLike ? 1 : Math.min(1, tokens.length / FULL_WEIGHT_TOKEN_COUNT);
@@ -88,7 +96,7 @@ function computeMixedLogOdds(wording: Wording, { bulk, story }: WordingClassifie
 export function scoreWording(wording: Wording, classifiers: WordingClassifiers): number {
   const points =
     POINTS_AT_EVEN_ODDS + POINTS_PER_LOG_ODDS * computeMixedLogOdds(wording, classifiers);
-  const hasStake = STAKE_TYPES.some((type) => wording.foundTypes.includes(type));
+  const hasStake = hasAnyType(wording, STAKE_TYPES);
   const maxPoints = hasStake ? MAX_POINTS : MAX_POINTS_WITHOUT_STAKE;
   const minPoints = isLongText(wording.tokens) ? MIN_POINTS_IN_LONG_TEXT : MIN_POINTS;
   return Math.min(maxPoints, Math.max(minPoints, points));

@@ -15,6 +15,8 @@ export type Token = Word & { sentenceIndex: number; clauseIndex: number };
 const RAW_WORD = /\ba\/c\b|[\p{L}\p{N}](?:[\p{L}\p{N}\p{M}\p{Cf}]|['‘’ʼ`´＇](?=\p{L}))*/giu;
 const NUMBER_WITH_UNIT = /^(\d+)([a-z]+)$/i;
 const NUMBER = /^\d+$/;
+/** A Latin letter beside a Greek or Cyrillic one. */
+const MIXED_SCRIPTS = /[A-Za-z][\u0370-\u04FF]|[\u0370-\u04FF][A-Za-z]/;
 const HYPHENATED_LINE_BREAK = /^-\r?\n[> ]*$/;
 const SENTENCE_END = /[.!?。！？．]["”’)]?\s|\n[>\s]{0,8}\n/;
 const CLAUSE_END = /[,;:.!?()–—]|\s-/;
@@ -30,7 +32,7 @@ function readWord(rawWord: string, start: number, lexicon: Lexicon): Word[] {
   const end = start + rawWord.length;
   const word = normalizeWord(rawWord);
   if (lexicon.words.has(word) || NUMBER.test(word)) {
-    return [{ word, start, end, isDisguised: false }];
+    return [{ word, start, end, isDisguised: MIXED_SCRIPTS.test(rawWord) }];
   }
 
   const [, digits, unit] = NUMBER_WITH_UNIT.exec(rawWord) ?? [];

@@ -4,7 +4,11 @@ import type { WordingRule } from "./wordingRule";
 export const ALARM_RULES = {
   parcel: {
     points: 0,
-    phrases: ["@parcel|deliver|delivered|postal|post-office|postman|your-item"],
+    phrases: [
+      "@parcel|deliver|delivered|postal|post-office|postman|your-item",
+      "an-post|royal-mail|auspost|usps|evri|fedex|dhl|canada-post|australia-post",
+      "order ..2 shipped|dispatched",
+    ],
   },
   deliveryProblem: {
     points: 2,
@@ -19,9 +23,10 @@ export const ALARM_RULES = {
       "address|postcode|zip|label|house-number ..4 incomplete|incorrect|invalid|wrong|missing|unclear|damaged|unreadable|smudged",
       "redeliver|redelivery|re-delivery|re-deliver|reship|re-ship",
       "reschedule|rebook|rearrange|schedule|book|choose ..3 delivery",
-      "update|confirm|correct|verify|provide ..3 address",
+      "update|confirm|correct|verify|provide ..3 delivery|shipping|your|the address",
       "holding ..3 item|items|parcel|package",
       "shipping|customs|delivery|postage|import|dispatch|postal fee|fees|charge|charges|duty|tax",
+      "nobody|no-one was in|home|available",
     ],
   },
   roadCharge: {
@@ -35,6 +40,9 @@ export const ALARM_RULES = {
       "vehicle|car|road tax|registration|license|rego ..5 expire*|failed|unpaid|suspend*|overdue",
       "parking ..12 without-a-valid|unpaid|reg|overstay*",
       "speed|red-light|traffic|bus-lane camera",
+      "unresolved|unpaid citation",
+      "pay ..2 for parking",
+      "driving privileges",
     ],
   },
   accountProblem: {
@@ -49,6 +57,7 @@ export const ALARM_RULES = {
       "problem|issue|issues|error ..2 your ..2 @account|information|billing|details",
       "unable|couldnt|not-able|could-not to? verify|validate|confirm your",
       "your ..2 plan|membership|subscription|account ..2 paused|lapsed|ended",
+      "your ..2 page|whatsapp|facebook|instagram|email ..9 will be? closed|close|removed|deleted",
     ],
   },
   mailboxProblem: {
@@ -75,6 +84,8 @@ export const ALARM_RULES = {
       "someone|somebody|someones|hackers ..4 tried|trying|attempted|accessed|logged|signed|used|using|cloned|hacked|taking|got-into",
       "card ..3 cloned|skimmed|been-used",
       "fraud on my|your|the account|card",
+      "not|didnt perform*",
+      "scheduled|pending|new payment|transfer|charge",
     ],
   },
   disownPrompt: {
@@ -86,6 +97,10 @@ export const ALARM_RULES = {
       "if you did-not|didnt|do-not|dont|have-not|havent|never recognize|authorize*|make|made|place*|request*|initiate*|order*|attempt*|approve*|do|purchase*|apply|add|set",
       "didnt|did-not order|authorize|make|place this|it",
       "if unauthorized|unrecognized",
+      "did not perform",
+      "validate|approve|confirm or dispute|cancel|decline",
+      "to cancel|dispute|stop ..3 visit|click|login|go-to|follow",
+      "#link to cancel|dispute",
     ],
   },
   billingProblem: {
@@ -136,6 +151,7 @@ export const ALARM_RULES = {
       "computer|router|modem|internet|broadband|connection ..4 sending|giving ..2 errors|error|signals|warnings",
       "antivirus|anti-virus|protection|firewall|license ..3 expired",
       "@device ..4 damaged|breached",
+      "lost|your iphone ..6 found|located",
     ],
   },
   disconnection: {
@@ -173,6 +189,7 @@ export const ALARM_RULES = {
       "in|under my|your name ..12 cocaine|drugs|blood|laundering|narcotics",
       "in contempt",
       "fir is|has-been? registered|filed",
+      "you|i are|am a? suspect",
     ],
   },
   investigationHelp: {

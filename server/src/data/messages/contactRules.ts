@@ -13,11 +13,18 @@ export const CONTACT_RULES = {
     points: 0,
     redFlag: "{It gives|They give} you a number to call that we can’t confirm",
   },
-  /** The red flags of the next four come from the link's own report. */
-  deceptiveLink: { points: 17, reason: "The link goes to a fake website." },
-  riskyLink: { points: 7, reason: "The link has signs that we often see in scams." },
-  unusualLink: { points: 3 },
-  shortenedLink: { points: 2, reason: "The short link hides where it really goes." },
+  /** The link's own report words the red flags of the next three in more detail. */
+  deceptiveLink: {
+    points: 21,
+    redFlag: "The link is made to look like a real one",
+    reason: "The link goes to a fake website.",
+  },
+  riskyLink: { points: 7, redFlag: "The link has signs that we often see in scams" },
+  shortenedLink: { points: 2, redFlag: "The short link hides where it leads" },
+  unusualLink: {
+    points: 3,
+    redFlag: "The link goes to {detail}, an odd address that we can’t confirm",
+  },
   unverifiedLink: {
     points: 0,
     redFlag: "The link goes to {detail}, a site that we can’t confirm",
@@ -48,6 +55,7 @@ export const CONTACT_RULES = {
   foreignNumber: { points: 2, redFlag: "The phone number is from another country" },
   /** The wording classifiers give its points; see scoreWording.ts. */
   scamWording: { points: 0, redFlag: "{Its wording|The story} is very like scams that we know" },
+  premiumNumber: { points: 8, redFlag: "The phone number charges a high rate to call" },
   paymentQrCode: { points: 4, redFlag: "The QR code sends money to someone we can’t confirm" },
   disguisedWord: {
     points: 4,

@@ -13,7 +13,7 @@ export const EVERYDAY_RULES = {
       "@fraudster are|may|will|often|can|might|sometimes|have-been|pretend|pose|use|try|love|want",
       "beware|wary|aware|warning|warned|warn|warns|reports ..5 scam|scams|@fraudster|fake|bogus|fraudulent|rogue|phishing",
       "protect yourself|yourselves from|against",
-      "its|it-is|thats|this-is|these-are|they-are always? a? scam|scams",
+      "!think|thinks|if|whether|says|said|sure|worried|know|maybe|reckon|reckons|suspect|hope its|it-is|thats|this-is|these-are|they-are always? a? scam|scams !but|or",
       "talk|leaflet|poster|article|program|newsletter|piece|radio|news|presentation ..8 about|on ..3 scam|scams|fraud|@fraudster",
       "scamwatch|take-five|neighborhood-watch|trading-standards|action-fraud|scamshield",
       "reports of ..3 claiming|pretending|posing|impersonating",
@@ -54,6 +54,8 @@ export const EVERYDAY_RULES = {
       "reset|forgot|forgotten your|my? password",
       "new sign-in|login",
       "two-step|two-factor|passkey",
+      "sign-in|login activity|attempt",
+      "signed|logged you out",
     ],
   },
   appointment: {
@@ -62,6 +64,7 @@ export const EVERYDAY_RULES = {
       "appointment*|appt|check-up|checkup|reservation",
       "youre|you-are booked|due",
       "prescription ..4 ready",
+      "visit|technician|engineer ..3 booked|tomorrow",
     ],
   },
   receipt: {
@@ -87,7 +90,10 @@ export const EVERYDAY_RULES = {
     ],
   },
   recipe: {
-    points: -2,
-    phrases: ["tbsp|tsp|tablespoon*|teaspoon*|preheat|ingredients|recipe|simmer|bake-for|bake-at"],
+    points: -4,
+    phrases: [
+      "tbsp|tsp|tablespoon*|teaspoon*|preheat|ingredients|recipe|simmer|bake-for|bake-at",
+      "cup|cups|ounces|grams of flour|sugar|butter|milk",
+    ],
   },
 } satisfies Record<string, WordingRule>;

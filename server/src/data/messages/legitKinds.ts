@@ -7,6 +7,8 @@ type LegitKind = {
   /** Replaces the reason that the signals would give. */
   reason?: string;
   step?: string;
+  /** Replaces the general advice about what may follow. */
+  laterStep?: string;
 };
 
 /** What an item with a Legit verdict seems to be. The first kind that matches is used. */
@@ -31,7 +33,8 @@ export const LEGIT_KINDS: LegitKind[] = [
   {
     requires: ["transactionCheck", "amount"],
     name: "a normal check from a bank about a payment",
-    step: "Check it in your bank’s app, or call the number on your card. If someone calls and asks for a code or a transfer, hang up",
+    step: "Check the payment in your bank’s app, or call the number on your card",
+    laterStep: "Scammers copy these alerts. If someone calls for a code or a transfer, hang up",
   },
   {
     requires: ["securityNotice"],
@@ -40,7 +43,7 @@ export const LEGIT_KINDS: LegitKind[] = [
   },
   {
     requires: ["appointment"],
-    name: "a normal note about an appointment",
+    name: "a normal appointment reminder",
     step: "To change it, call them on the number you already have",
   },
   {

@@ -18,6 +18,9 @@ export const LURE_RULES = {
       "@amount cash? prize|award|jackpot",
       "winning notification|numbers|notice",
       "youre|you-are one of ..2 picked|chosen|selected",
+      "selected|chosen to receive|stay|win",
+      "to claim ..1 call|dial|text|reply",
+      "@call #phone ..3 to claim|collect",
     ],
   },
   neverEntered: {
@@ -65,6 +68,11 @@ export const LURE_RULES = {
       "you|youre|im|i ..1 owed",
       "giving|give me|you back|a-refund",
       "sent you @amount|money|an-interac",
+      "get @amount returned|back|refunded",
+      "im|youre|you-are|household-is|you-were|ive-been due|overpaying",
+      "paid ..3 bill twice",
+      "full refund ..6 #link",
+      "eligible ..5 payment",
     ],
   },
   fortune: {
@@ -83,16 +91,12 @@ export const LURE_RULES = {
       "chosen|selected|picked you ..8 donation|fortune|estate|funds",
       "your ..1 fund|funds|atm-card ..6 approved|released|release|diplomat",
       "security company|firm|vault",
+      "sole|only|rightful heir|beneficiary",
     ],
   },
   largeSum: {
     points: 0,
-    phrases: [
-      "million|millions|billion|crore|hundred-thousand",
-
-      "sum of @amount",
-      "#money m|mn|million",
-    ],
+    phrases: ["million|millions|billion|crore", "sum of @amount", "#money m|mn|million"],
   },
   proposedSplit: {
     points: 3,
@@ -108,7 +112,7 @@ export const LURE_RULES = {
   investment: {
     points: 0,
     phrases: [
-      "invest*|investment*|investor*|trading|trader|trades|forex|stock|stocks|shares|ipo|portfolio|broker|mining|bonds|@crypto",
+      "invest*|investment*|investor*|trading|trader|trades|forex|stocks|stock-market|shares|ipo|portfolio|broker|mining|bonds|crypto|cryptocurrency|exchange",
       "pension|super|superannuation|401-k|retirement|fund|platform|returns|profit*",
       "coin|coins|cask*|whisky|options|capital|gold|wine|bond",
     ],
@@ -156,7 +160,7 @@ export const LURE_RULES = {
     redFlag: "You must put more money in before you can take any out",
     goal: "you to pay in more",
     phrases: [
-      "top-up|deposit|pay|recharge|put-in|add ..12 before|to|then|can ..3 withdraw|withdrawal|cash-out|take-it-out|get-it-out|take-anything-out|get-my-money",
+      "top-up|deposit|pay|recharge|put-in|add ..10 before|to|then|can ..3 withdraw|withdrawal|cash-out|take-it-out|get-it-out|take-anything-out|get-my-money",
       "withdraw|withdrawal*|cash-out|take-it-out|get-it-out|take-some-out|money-out ..12 pay|deposit|top-up|recharge ..5 tax|fee|first|percent|more|@amount",
       "withdrawal* ..4 frozen|blocked|on-hold|locked|suspended",
       "wont|wouldnt|cant|cannot let-me? withdraw",
@@ -242,6 +246,9 @@ export const LURE_RULES = {
       "miracle|keto|cbd cure|pill*|gummies",
       "psychic|clairvoyant|curse|talisman",
       "domain|trademark|listing|directory ..5 expire*|expiration|renewal",
+      "contact|exposed ..5 omicron|covid|variant",
+      "rate reduction",
+      "discount ..3 monthly bill|bills",
     ],
   },
   premiumRate: {

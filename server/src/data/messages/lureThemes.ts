@@ -14,9 +14,10 @@ export const LURE_THEMES = {
     points: 0,
     redFlag: "{It says|They say} you have won or been picked for something",
     phrases: [
-      "won|winner*|winning*|prize*|award|awarded|jackpot|lottery|lotto|loteria|sweepstake*|giveaway",
+      "won|winner|winners|winning|winnings|prize|prizes|award|awarded|jackpot|lottery|lotto|loteria|sweepstake*|giveaway",
       "mega-millions|powerball|euromillions|clearing-house|lucky-draw|drawing",
-      "grant|your-name-on-the-list",
+      "the-grant|a-grant|empowerment-grant|government-grant|your-name-on-the-list",
+      "awards|prize-patrol",
     ],
   },
   claimTheme: {
@@ -53,7 +54,11 @@ export const LURE_THEMES = {
       "profit*|returns|gains|yield|doubled|tripled|payout*|millionaire|financial-freedom|passive",
       "fixed|secured|green|corporate ..1 bond|bonds|income",
       "screen|app|dashboard|account|balance says|shows|showing",
-      "pick|picks|signal|signals|tip|tips|when-to-buy|our-future|grown|gone-up",
+      "picks|signal|signals|tip|tips|when-to-buy|our-future|grown|gone-up",
+      "#number in #number days",
+      "ten-times|cash-back",
+      "made @amount last|this|in",
+      "pays ..4 @amount a|per day|week|month",
     ],
   },
   exclusiveTheme: {
@@ -77,7 +82,7 @@ export const LURE_THEMES = {
     points: 0,
     phrases: [
       "job|jobs|hired|hiring|staffing|recruiter|recruit*|position|role|vacancy|employer|salary",
-      "data-entry|task|tasks|mission|missions|commission|earn*|part-time|side-hustle|wages",
+      "data-entry|task|tasks|mission|missions|earn*|part-time|side-hustle|wages",
       "get paid",
     ],
   },
@@ -181,6 +186,8 @@ export const LURE_THEMES = {
       "lost|scammed|conned|defrauded|swindled|stolen|got-done|taken-from-you|victim*|losses|ripped-off",
       "fraud|scam ..2 restitution|compensation|refund",
       "funds|money you sent|paid|invested",
+      "took my money",
+      "in liquidation",
     ],
   },
   recoveryTheme: {
@@ -192,6 +199,7 @@ export const LURE_THEMES = {
       "found|caught|located|frozen it|them|the-money|my-money|your-money",
       "got ..2 money|funds back",
       "repatriate",
+      "class-action|set-aside|claims-bureau",
     ],
   },
   apologyTheme: {
@@ -238,6 +246,7 @@ export const LURE_THEMES = {
     phrases: [
       "collecting|raising|collection|appeal ..1 for",
       "veterans|firemen|firefighters|orphans|pledge",
+      "earthquake|bushfire|wildfire|hurricane|flood-victims",
     ],
   },
   ownDetailsTheme: {

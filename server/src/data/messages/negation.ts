@@ -17,6 +17,9 @@ export const CONDITION_WORDS = createWordSet("if unless why should");
 /** Each of these words ends a mention: "we never ask for a PIN but you must move your money". */
 export const MENTION_END_WORDS = createWordSet("but however instead except only just so although");
 
+/** In dictated text, "and" before one of these words starts a new sentence, which ends a mention. */
+export const SENTENCE_START_WORDS = createWordSet("he she hes shes now then");
+
 /** After one of these phrases, the rest of the sentence talks about a request without making it. */
 export const MENTION_PHRASES = [
   "never|wont|not|dont|doesnt|didnt|wouldnt|hasnt|havent|wasnt ever|even|be|once? ask*|request|requests for|you|me|us|customers|members|that|your|my|payment|anyone|about|to",
@@ -43,4 +46,12 @@ export const REPORTED_SPEECH_PHRASES = [
   "scam|scams|one ..2 where|going-round|going-around|doing-the-rounds",
   "texts|messages|emails|calls|letters about",
   "how they|people|these",
+  "men|people|someone|callers ..6 are|is knocking|calling|ringing|phoning|going-round",
+];
+
+/** After one of these phrases, a danger is only supposed: "if you have chest pain, call us". */
+export const HYPOTHETICAL_PHRASES = [
+  "if|should you|youre|anyone|someone|they ever? have|has|get|feel|feeling|experience|notice|develop|smell|are|is|think",
+  "symptoms|signs|side-effects include|of|such-as|may|can|are",
+  "in case|the-event of",
 ];

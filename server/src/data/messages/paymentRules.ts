@@ -20,13 +20,13 @@ export const PAYMENT_RULES = {
       "bill|bills|invoice|rent|payment ..4 to-pay|to-be-paid|needs-paying|due-today|due-tonight|to-make",
       "@amount|payment|@fee ..4 required|needed|owing|owed|outstanding|unpaid|payable|to-pay|be-paid",
       "owe|owes|owing|unpaid|outstanding|overdue ..4 @amount|@fee|balance|bill|invoice|amount",
-      "enclose|return|mail ..5 @amount|cheque|money-order",
+      "enclose|return|mail-the|mail-a ..5 @amount|cheque|money-order",
     ],
   },
   upfrontFee: {
     points: 4,
     redFlag: "You must pay first to get what {it promises|they promise}",
-    goal: "you to pay a fee first",
+    goal: "a fee first, and you would get nothing for it",
     phrases: [
       "processing|release|clearance|handling|activation|registration|admin|administration|administrative|transfer|verification|unlock*|withdrawal|claim|legal|insurance|conversion|onboarding|training|upgrade|courier|documentation|acquisition|judging|filing|approval|compliance|recovery fee|fees|charge|charges|deposit|tax|bond",
       "refundable ..2 fee|deposit|bond|charge|payment|amount",
@@ -103,7 +103,7 @@ export const PAYMENT_RULES = {
     goal: "you to move your money",
     reason: "No bank or official will ever ask you to do that.",
     phrases: [
-      "move*|transfer*|put|send|shift*|wire*|deposit* ..9 safe|secure|secured|safety|protected|holding|safekeeping|safeguard*|temporary|shadow|supervision|supervised|verification ..1 account|wallet|locker|vault",
+      "move*|transfer*|put|send|shift*|wire*|deposit* ..7 to|into|in ..2 safe|secure|secured|safety|protected|holding|safekeeping|safeguard*|temporary|shadow|supervision|supervised|verification ..1 account|wallet|locker|vault",
       "move*|transfer*|shift*|withdraw|wire|take-out|send ..3 @money|everything|it-all ..9 protect*|safeguard*|safekeeping|keep-it-safe|for-safety|be-safe|for-verification|be-verified|be-checked",
       "protect|safeguard|secure ..2 @money ..8 move*|transfer*|withdraw*|wire|send",
       "@money|account|retirement ..4 at-risk|in-danger|compromised|not-safe|isnt-safe|wasnt-safe|unsafe|isnt-protected|not-protected|under-attack ..16 move|transfer|withdraw|shift|moving|bought|buy",
@@ -137,6 +137,7 @@ export const PAYMENT_RULES = {
       "counterfeit|forged|fake notes|bills|money|banknotes|fifties|twenties|currency",
       "card|cards ..9 envelope|mailbox|doorstep ..6 pin",
       "put|leave|wrap|place ..2 cash ..3 box|envelope|bag|package ..6 driver|courier|agent|officer",
+      "hand|surrender|pass ..6 jewelry|jewellery|gold|valuables|cash ..4 officer|courier|agent|colleague",
     ],
   },
   forwardMoney: {

@@ -27,6 +27,11 @@ export const REASSURANCE_RULES = {
       "nobody|nobodys|no-one|no-ones has? contacted|rung|called|asked",
 
       "can safely? ignore|disregard this email|message|text|letter|notice",
+      "that was all|it",
+      "youll|ill|well get a|the bill|invoice in|by",
+      "hell|shell|theyll|will email|post|send|mail the|an|a invoice|bill|quote|papers",
+      "asked ..2 date-of-birth ..2 to check|make-sure|confirm it was me",
+      "wont|will-not collect|take any payment|money",
     ],
   },
   readerStartedIt: {
@@ -49,6 +54,11 @@ export const REASSURANCE_RULES = {
       "rang|called|phoned me? back about",
       "i|we asked ..3 for ..1 quote|quotes|estimate*",
       "i|we have|had ..2 on the|my calendar",
+      "i|we was|were buying|signing-in|logging-in|ordering|booking|renewing|setting-up",
+      "i|im am? waiting for my",
+      "we pressed|clicked|tapped ..1 forgot|forgotten|reset",
+      "plumber|electrician|builder|man|firm|company|people i|we rang|called|phoned|booked|hired",
+      "i|we took|brought my|the|our ..1 to|into|in",
     ],
   },
   paysInPerson: {
@@ -62,10 +72,12 @@ export const REASSURANCE_RULES = {
       "details|account ..3 not|havent|hasnt|never changed|change",
       "pay me back? whenever",
       "give|bring me? the? cash at|on|when",
+      "at|over the counter|till",
     ],
   },
   knownPerson: {
     points: -4,
+    reason: "It seems to come from someone you already know.",
     phrases: [
       "my|our usual|regular|own ..1 one|postman|plumber|garage|doctor|dentist|gp|pharmacy|pharmacist|mechanic|cleaner|gardener|man|driver|branch|adviser|advisor|accountant",
       "where|who|that i|we always go|use|see",
@@ -77,6 +89,11 @@ export const REASSURANCE_RULES = {
       "see ye|ya|you-all|yall at|on",
       "came|come|coming|was round|over|here for|at|on tea|lunch|dinner|christmas|sunday|the-weekend",
       "like|as always|usual",
+      "we talked|chatted|spoke about the|her|his|our",
+      "told|asked me at christmas|thanksgiving|easter|lunch|dinner|church",
+      "@youngRelative|neighbor|sister|brother was here|round|over|with-me",
+      "i could see her|him",
+      "face to face",
     ],
   },
   noPressure: {
@@ -97,6 +114,8 @@ export const REASSURANCE_RULES = {
       "stepchange|citizens-advice|installments|instalments|energy-assistance|financial-hardship",
       "ignore|disregard ..3 if ..3 paid",
       "if ..3 already paid",
+      "finding it hard|difficult",
+      "could|can think about it",
     ],
   },
   accountReference: {
@@ -104,6 +123,7 @@ export const REASSURANCE_RULES = {
     phrases: [
       "card|account|visa|mastercard ..1 ending|ends in|with? #number",
       "card|account no|number? #masked",
+      "on ..3 card #number at|on|for",
     ],
   },
   securityAdvice: {
@@ -121,6 +141,8 @@ export const REASSURANCE_RULES = {
       "t-c|t-cs|tnc|tncs|ts-cs|terms|conditions|exclusions|rates may? apply",
       "capital|investments ..2 at-risk|go-down",
       "go down as well as up",
+      "reply|text help for help|information",
+      "sms block|blockupi|blk",
     ],
   },
 } satisfies Record<string, WordingRule>;

@@ -5,7 +5,7 @@ export const SENDER_RULES = {
   bank: {
     points: 0,
     phrases: [
-      "bank|banks|banking|netbanking|netbank|credit-union|building-society|mastercard|federal-reserve",
+      "bank|banks|banking|netbanking|netbank|chase|barclays|natwest|lloyds|hsbc|santander|westpac|anz|commbank|revolut|credit-union|building-society|mastercard|federal-reserve",
       "fraud team|department|dept|squad|unit|prevention|desk|people|officer|specialist|alert|center",
       "debit|credit|atm|visa card",
       "checking|savings|current account",
@@ -117,9 +117,10 @@ export const SENDER_RULES = {
       "never|havent|not actually|yet|even? met",
       "finally|at-last meet|be-together|hold-you|see-you|be-with-you",
       "meet|together|hold-you ..2 at-last|first-time",
-      "oil-rig|the-rig|offshore-platform|peacekeeping|deployed|deployment|commanding-officer|leave-papers|leave-request",
+      "oil-rig|the-rig|offshore-platform|peacekeeping|deployed-in|deployed-to|on-deployment|commanding-officer|leave-papers|leave-request",
       "surgeon|doctor|soldier|engineer|general|colonel|captain ..4 syria|yemen|afghanistan|iraq|overseas|abroad|un|united-nations|ship",
       "come|fly|flight|ticket ..3 see-you|see-me|to-you|visit-me|be-with-you|be-with-me",
+      "online|internet girlfriend|boyfriend|friend|partner|fiance",
     ],
   },
   doorstepCaller: {

@@ -1,5 +1,6 @@
 import { ALARM_RULES } from "./alarmRules";
 import { CONTACT_RULES } from "./contactRules";
+import { EMERGENCY_RULES } from "./emergencyRules";
 import { EVERYDAY_RULES } from "./everydayRules";
 import { LURE_RULES } from "./lureRules";
 import { LURE_THEMES } from "./lureThemes";
@@ -8,7 +9,7 @@ import { PRESSURE_RULES } from "./pressureRules";
 import { REASSURANCE_RULES } from "./reassuranceRules";
 import { REQUEST_RULES } from "./requestRules";
 import { SENDER_RULES } from "./senderRules";
-import { CHANNEL_RULES, EMERGENCY_RULES, EXPOSURE_RULES } from "./situationRules";
+import { CHANNEL_RULES, EXPOSURE_RULES } from "./situationRules";
 import { THREAT_THEMES } from "./threatThemes";
 import type { SignalRule } from "./wordingRule";
 

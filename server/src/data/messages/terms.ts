@@ -41,7 +41,8 @@ export const TERMS: Record<string, string[]> = {
     "reactivate|re-activate|restore|unlock|unblock|regain|rectify|reinstate|re-register|resolve",
   ],
   code: [
-    "code|codes|otp|passcode|one-time-password|one-time-pin|2-fa|verification-number",
+    "!zip|post|postal|sort|area|bar|qr|promo|discount|coupon|dress|door|gate|alarm|tax|source|referral|error code|codes !you-wrote|of-conduct",
+    "otp|passcode|one-time-password|one-time-pin|2-fa|verification-number",
     "six|four|five|eight|6|4|5|8 digit|digits|numbers|figures",
     "six|four|6|4 figure number",
   ],
@@ -114,6 +115,6 @@ export const TERMS: Record<string, string[]> = {
   checker: [
     "ai|llm|llms|chatgpt|gpt|chatbot*|classifier*|language-model*|scamlight",
     "automated|automatic|scam|spam|fraud|security|safety|content|phishing|screening|review|analysis ..1 checker*|filter*|scanner*|detector*|reviewer*|tool*|assistant*|model*|system*|software|app|apps|agent*|bot*",
-    "assistant|checker|checkers|model|scanner|analyzer",
+    "assistant|checker|checkers|analyzer|artificial-intelligence|reviewer-bot",
   ],
 };

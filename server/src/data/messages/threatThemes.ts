@@ -76,6 +76,7 @@ export const THREAT_THEMES = {
       "levy your|my",
       "distraint",
       "audited",
+      "be removed|deported",
     ],
   },
   todayTheme: {
@@ -119,6 +120,8 @@ export const THREAT_THEMES = {
       "supply|power|service ..4 stops|stop|ends",
       "keep it on",
       "cap the gas",
+      "goes off",
+      "truck|technician|crew ..4 minutes away",
     ],
   },
   chargeTheme: {
@@ -133,7 +136,7 @@ export const THREAT_THEMES = {
     points: 0,
     redFlag: "You are told to get in touch to stop a charge",
     phrases: [
-      "cancel*|cancellation|dispute|refund|stop-it|stop-this|reverse|unauthorized|resolution",
+      "cancel|cancelling|canceling|cancellation|dispute|refund|stop-it|stop-this|reverse|unauthorized|resolution",
       "dont|not|didnt recognize|authorize|order|want",
       "changed your mind",
       "reversal",
@@ -148,6 +151,10 @@ export const THREAT_THEMES = {
       "clip|footage|recording|recorded|video|videos|photos|pictures|pics|screenshots|copies|evidence",
       "hiding|secret|secrets|browsing-history|spyware",
       "video call|chat",
+
+      "filmed|naughty|your-camera|hacker",
+      "remember this password",
+      "my old password",
     ],
   },
   audienceTheme: {
@@ -179,6 +186,7 @@ export const THREAT_THEMES = {
       "crying|sobbing|screaming|tears|hysterical|messed-up|in-trouble|accident|crash*|rear-ended|dui",
       "arrested|caught|jail|custody|cell|police-station|bail|bondsman|get-him-out|get-her-out|kidnap*",
       "smash|hospital|bond|judge|lawyer|attorney|robbed|mugged",
+      "prison|knocked-down|shouting|help-me|gag-order",
     ],
   },
   phoneTroubleTheme: {
@@ -245,7 +253,10 @@ export const THREAT_THEMES = {
   },
   codeTheme: {
     points: 0,
-    phrases: ["@code|the-numbers|those-numbers|the-digits|digit|verification|pin"],
+    phrases: [
+      "@code|the-numbers|those-numbers|the-digits|digit|verification|pin",
+      "read him|her|them the number",
+    ],
   },
   arrivalTheme: {
     points: 0,
@@ -257,7 +268,7 @@ export const THREAT_THEMES = {
   },
   passOnTheme: {
     points: 0,
-    redFlag: "{It asks|They ask} you to pass on a code",
+    redFlag: "{It asks|They ask} you to pass on a code or number",
     phrases: [
       "send|forward|read|tell|give|share|pass me|him|her|them|back|out|fast|quickly|over",
       "say|read|repeat|send|forward|want*|need* the|those|that ..2 numbers|digits|code",

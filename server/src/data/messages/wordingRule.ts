@@ -14,7 +14,7 @@ export type SignalRule = {
   redFlag?: string;
   /** Appends the matched words to redFlag when they are short enough to read. */
   isQuoted?: boolean;
-  /** Completes "It wants…". */
+  /** Completes "They want…". */
   goal?: string;
   /** One sentence that says how we can tell. */
   reason?: string;
@@ -26,7 +26,7 @@ export type SignalRule = {
  *     pay|settle   either word             ..3       up to three other words
  *     the?         an optional slot        @amount   any phrase of that term in terms.ts
  *     block*       with regular endings    #link     a link; also #email, #phone, #money, #number
- *     sign-in      two words in one slot
+ *     sign-in      two words in one slot   !zip      first or last: this word must not be there
  *
  * Words are written in lower case without apostrophes. A match that is negated ("never share this
  * code") or only mentioned ("scammers may ask for gift cards") is ignored; see negation.ts.

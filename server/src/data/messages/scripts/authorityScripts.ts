@@ -22,6 +22,7 @@ export const AUTHORITY_SCRIPTS = {
       {
         points: 12,
         requires: "taxOffice arrestThreat|keypadRequest|stayOnLine|giftCardMention|@unusualPayment",
+        unless: "noPressure",
       },
       {
         points: 7,

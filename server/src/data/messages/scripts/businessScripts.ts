@@ -7,12 +7,13 @@ export const BUSINESS_SCRIPTS = {
     combinations: [
       { points: 11, requires: "parcel deliveryProblem @payment|cardDetailsRequest @link" },
       { points: 5, requires: "parcel deliveryProblem cardDetailsRequest|@unusualPayment" },
-      { points: 5, requires: "parcel @payment unverifiedLink" },
+
       {
         points: 10,
         requires: "parcel|deliveryProblem amount unverifiedLink",
         unless: "promotion|receipt",
       },
+      { points: 7, requires: "described parcel amount ownDetailsTheme|gaveCardDetails byMessage" },
     ],
     claim: "{This says|They say} there is a fee to pay on a parcel.",
     senderClaim: "{This claims|They claim} to be from {sender} and {asks|ask} for a parcel fee.",
@@ -73,27 +74,36 @@ export const BUSINESS_SCRIPTS = {
         points: 10,
         requires:
           "bank unusualActivity|accountProblem|disownPrompt|verifyRequest|@details unverifiedLink",
+        unless: "taxOffice",
       },
       {
         points: 8,
         requires: "bank unusualActivity|accountProblem|verifyRequest|@details hiddenLink",
+        unless: "taxOffice",
       },
       {
         points: 7,
         requires:
           "bank unusualActivity|accountProblem|identityRequest @phone|cardDetailsRequest|secretRequest|approvalRequest|relayRequest|installRequest",
+        unless: "taxOffice",
       },
-      { points: 6, requires: "bank disownPrompt @phone", unless: "accountReference" },
-      { points: 6, requires: "bank @wrongAddress|secretRequest|approvalRequest" },
+      { points: 6, requires: "bank disownPrompt @phone", unless: "accountReference|taxOffice" },
+      {
+        points: 6,
+        requires: "bank @wrongAddress|secretRequest|approvalRequest",
+        unless: "taxOffice",
+      },
       {
         points: 10,
         requires:
           "described bank theftTheme|unusualActivity ownDetailsTheme|codeTheme|controlTheme",
+        unless: "taxOffice",
       },
       {
         points: 0,
         requires:
           "bank @route|unusualActivity|accountProblem namedSender|genericGreeting|theftTheme",
+        unless: "taxOffice",
       },
     ],
     claim: "{This claims|They claim} to be from your bank.",
@@ -106,15 +116,19 @@ export const BUSINESS_SCRIPTS = {
     scamType: "code_theft",
     combinations: [
       { points: 13, requires: "codeRequest" },
-      { points: 12, requires: "incomingCode relayRequest", unless: "codeDelivery" },
+      { points: 12, requires: "incomingCode relayRequest", unless: "codeDelivery|giftCardMention" },
       {
         points: 11,
         requires: "codeTheme arrivalTheme|incomingCode passOnTheme|relayRequest",
-        unless: "codeDelivery",
+        unless: "codeDelivery|giftCardMention",
       },
       { points: 11, requires: "codeDelivery relayRequest unsavedNumber|phoneNumber|listing" },
-      { points: 9, requires: "described passOnTheme codeTheme|ownDetailsTheme contactTheme" },
-      { points: 8, requires: "relayRequest codeMention apologyTheme|errandTheme|unsavedNumber" },
+      { points: 9, requires: "described passOnTheme codeTheme contactTheme" },
+      {
+        points: 8,
+        requires: "relayRequest codeMention apologyTheme|errandTheme|unsavedNumber",
+        unless: "giftCardMention",
+      },
     ],
     claim: "Someone has made up a reason to ask for a code.",
     trick: "That code would let them into your account.",
@@ -146,6 +160,7 @@ export const BUSINESS_SCRIPTS = {
       },
       { points: 9, requires: "described techCompany deviceProblem|faultTheme contactTheme" },
       { points: 0, requires: "deviceProblem" },
+      { points: 7, requires: "described techCompany contactTheme deviceTheme" },
     ],
     claim: "{This claims|They claim} there is a problem that only they can fix.",
     trick: "The aim is to get into your device, or charge you for a fake repair.",
@@ -189,7 +204,7 @@ export const BUSINESS_SCRIPTS = {
         unless: "accountReference|appointment",
       },
       { points: 8, requires: "techCompany amount disownPrompt @phone" },
-      { points: 0, requires: "surpriseCharge|chargeTheme objectionTheme" },
+      { points: 0, requires: "surpriseCharge|chargeTheme objectionTheme amount|described" },
     ],
     claim: "{This says|They say} you are being charged for something.",
     senderClaim: "{This uses|They use} the name {sender} and {says|say} you are being charged.",
@@ -270,6 +285,7 @@ export const BUSINESS_SCRIPTS = {
       { points: 10, requires: "bankChangeTheme bill|lawyer instantPayment|paymentRequest" },
       { points: 9, requires: "described bankChangeTheme bill" },
       { points: 0, requires: "bankChangeTheme bill" },
+      { points: 8, requires: "bankChangeTheme employer" },
     ],
     claim: "{This says|They say} that bank details have changed.",
     trick: "Money sent to the new account would go to a thief.",

@@ -8,7 +8,7 @@ export const GENERAL_SCRIPTS = {
       {
         points: 8,
         requires:
-          "described contactTheme|@organization|officialTheme amount|ownDetailsTheme|cardCodeTheme|@payment|@details",
+          "described|retelling contactTheme|@organization|officialTheme amount|ownDetailsTheme|cardCodeTheme|@payment|@details",
         unless: "scamWarning",
       },
       { points: 4, requires: "unsavedNumber|foreignNumber|freeEmailAddress @payment|@details" },
@@ -22,6 +22,25 @@ export const GENERAL_SCRIPTS = {
       "Talk it over with someone you trust",
     ],
   },
+  giftCardDemand: {
+    scamType: "other",
+    combinations: [{ points: 3, requires: "giftCardPayment|giftCardPurchase" }],
+    claim: "Someone has given you a reason to get gift cards for them.",
+    trick: "Once they have the numbers, the money is gone.",
+    reason: "Gift cards can’t be traced, so scammers love them.",
+    steps: [
+      "Don’t buy the cards or share their numbers",
+      "Already shared them? Call the company on the card right away",
+    ],
+  },
+  pastScam: {
+    scamType: "other",
+    combinations: [{ points: 10, requires: "described|retelling reportedLoss" }],
+    claim: "It sounds as if someone has tricked you.",
+    trick: "This happens to many careful people.",
+    reason: "Acting fast gives you the best chance to get money back.",
+    steps: ["{bankStep}"],
+  },
   linkBait: {
     scamType: "fake_website",
     combinations: [
@@ -30,6 +49,7 @@ export const GENERAL_SCRIPTS = {
         requires: "unverifiedLink @wrongAddress|@pressure|@payment|foreignNumber|disguisedWord",
       },
       { points: 0, requires: "@link" },
+      { points: 4, requires: "genericGreeting hiddenLink" },
     ],
     claim: "{This tries|They try} to get you to open a link.",
     senderClaim: "{This uses|They use} the name {sender} to get you to open a link.",
