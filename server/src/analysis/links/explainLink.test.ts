@@ -1,6 +1,6 @@
-import { syllable } from "syllable";
 import { describe, expect, it } from "vitest";
 
+import { computeReadingGrade } from "../../../scripts/evaluation/messageReadability";
 import { explainLink } from "./explainLink";
 import { analyzeInput } from "./testing/analyzeInput";
 
@@ -18,14 +18,6 @@ const FLAGGED_INPUTS = [
 
 function splitSentences(text: string): string[] {
   return text.split(/(?<=\.) /);
-}
-
-/** The Flesch-Kincaid grade level. */
-function getReadingGrade(text: string): number {
-  const wordCount = text.split(" ").length;
-  return (
-    (0.39 * wordCount) / splitSentences(text).length + (11.8 * syllable(text)) / wordCount - 15.59
-  );
 }
 
 describe("explainLink", () => {
@@ -58,7 +50,7 @@ describe("explainLink", () => {
     });
 
     it("explains at reading grade 6 or lower", () => {
-      expect(getReadingGrade(explanation)).toBeLessThanOrEqual(6);
+      expect(computeReadingGrade(explanation)).toBeLessThanOrEqual(6);
     });
 
     it("avoids technical or absolute words", () => {
