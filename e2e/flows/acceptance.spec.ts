@@ -66,7 +66,7 @@ test("acceptance 5: camera denied", async ({ app }) => {
 
   await app.tapButton("Photo");
 
-  await expect(app.getText(/can't use your.camera/)).toBeVisible();
+  await expect(app.getText("Scamlight can't use your camera")).toBeVisible();
   await expect(app.getButton("Open settings")).toBeVisible();
   await expect(app.getButton("Use a screenshot instead")).toBeVisible();
 });

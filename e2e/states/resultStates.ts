@@ -28,9 +28,11 @@ export const RESULT_STATES: ScreenStates = {
   },
   "result-suspicious": async (app) => {
     await openResult(app, "Text", "Hi Mum, I dropped my phone. This is my new number");
+    await app.waitForText("Suspicious");
   },
   "result-legit": async (app) => {
     await openResult(app, "Text", "Reminder: your dental appointment is on Tuesday at 10:30");
+    await app.waitForText("Legit");
   },
   "result-call": async (app) => {
     await openResult(

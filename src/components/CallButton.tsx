@@ -14,6 +14,9 @@ type CallButtonProps = {
   variant?: ButtonVariant;
 };
 
+const SPACE_INSIDE_NUMBER = /(?<=\d) (?=\d)/g;
+const NO_BREAK_SPACE = "\u00A0";
+
 export default function CallButton({
   phoneNumber,
   label,
@@ -23,13 +26,14 @@ export default function CallButton({
   const { t } = useTranslation();
   const { system } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
+  const buttonLabel = label ?? t("call.button", { phoneNumber });
 
   return (
     <>
       <Button
         icon={icon}
         variant={variant}
-        label={label ?? t("call.button", { phoneNumber })}
+        label={buttonLabel.replace(SPACE_INSIDE_NUMBER, NO_BREAK_SPACE)}
         onPress={() => system.dialNumber(phoneNumber).catch(() => setHasFailed(true))}
       />
       {hasFailed && (

@@ -43,6 +43,12 @@ export default function ScreenContainer({
     }
   }, [isNoticeInContent, contentHeight]);
 
+  useEffect(() => {
+    if (isScrollable) {
+      scrollViewRef.current?.flashScrollIndicators();
+    }
+  }, [isScrollable]);
+
   return (
     <ScreenFrame navigationBar={navigationBar} headerColors={headerColors}>
       <ScrollView

@@ -17,7 +17,7 @@ type TextButtonProps = {
 
 /** A compact button without a background, for navigation bars and rows of links. */
 export default function TextButton({ label, onPress, color, icon, isDisabled }: TextButtonProps) {
-  const { colors } = useAppTheme();
+  const { colors, hasSpaceForIcons } = useAppTheme();
   const textColor = color ?? colors.primary;
 
   return (
@@ -25,7 +25,7 @@ export default function TextButton({ label, onPress, color, icon, isDisabled }: 
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, icon !== undefined && styles.buttonWithIcon]}
+      style={[styles.button, icon !== undefined && hasSpaceForIcons && styles.buttonWithIcon]}
     >
       {icon !== undefined && <Icon name={icon} color={textColor} size={26} />}
       <Typography variant="bodyBold" color={textColor}>

@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { sizes, spacing } from "../theme/tokens";
 import { useAppTheme } from "../theme/useAppTheme";
 
-const MAX_FIELD_HEIGHT_RATIO = 0.27;
+const FIELD_HEIGHT_RATIO = 0.27;
+const MIN_FIELD_HEIGHT_IN_LINES = 5;
 
 type FieldLayout = {
   isKeyboardVisible: boolean;
@@ -29,7 +30,11 @@ export function useFieldLayout(): FieldLayout {
     navigationBarHeight -
     buttonHeight -
     spacing.section;
-  const multilineFieldHeight = Math.min(windowHeight * MAX_FIELD_HEIGHT_RATIO, freeHeight);
+  const preferredHeight = Math.max(
+    windowHeight * FIELD_HEIGHT_RATIO,
+    textStyles.explanation.lineHeight * MIN_FIELD_HEIGHT_IN_LINES,
+  );
+  const multilineFieldHeight = Math.min(preferredHeight, freeHeight);
   const maxTitleHeight = 2 * (textStyles.title.lineHeight + textStyles.body.lineHeight);
 
   return {

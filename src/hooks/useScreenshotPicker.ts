@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import type { SourceImage } from "../lib/image";
 import { useImageDraftStore } from "../store/imageDraftStore";
-import { useForegroundEffect } from "./useForegroundEffect";
 import { useLoadImageDraft } from "./useLoadImageDraft";
 import { useServices } from "./useServices";
 
@@ -11,11 +10,12 @@ type ScreenshotPicker = {
   isClipboardEmpty: boolean;
   pickScreenshot: () => Promise<void>;
   pasteScreenshot: () => Promise<void>;
+  openSettings: () => Promise<void>;
 };
 
 /** Gets the screenshot draft from the library or the clipboard. Opens the library on mount. */
 export function useScreenshotPicker(): ScreenshotPicker {
-  const { clipboard, imagePicker } = useServices();
+  const { clipboard, imagePicker, system } = useServices();
   const loadImageDraft = useLoadImageDraft();
   const [isLibraryDenied, setIsLibraryDenied] = useState(false);
   const [isClipboardEmpty, setIsClipboardEmpty] = useState(false);
@@ -46,8 +46,11 @@ export function useScreenshotPicker(): ScreenshotPicker {
   });
   useEffect(() => pickUnlessDraftExists(), []);
 
-  // The system picker has no permission to query, so a return from Settings offers it again.
-  useForegroundEffect(() => setIsLibraryDenied(false));
+  /** The system picker has no permission to query, so it is offered again after Settings. */
+  function openSettings(): Promise<void> {
+    setIsLibraryDenied(false);
+    return system.openSettings();
+  }
 
-  return { isLibraryDenied, isClipboardEmpty, pickScreenshot, pasteScreenshot };
+  return { isLibraryDenied, isClipboardEmpty, pickScreenshot, pasteScreenshot, openSettings };
 }

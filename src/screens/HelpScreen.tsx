@@ -30,6 +30,7 @@ export default function HelpScreen({ navigation }: ScreenProps<"Help">) {
   return (
     <ScreenContainer
       navigationBar={<BackButton />}
+      isFooterAlwaysFixed
       footer={
         <Button
           label={t("help.showSteps")}

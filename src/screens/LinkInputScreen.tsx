@@ -2,7 +2,6 @@ import { parseLinkInput } from "@scamlight/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import Button from "../components/Button";
 import DraftActions from "../components/input/DraftActions";
 import TextInputLayout from "../components/input/TextInputLayout";
 import Notice from "../components/Notice";
@@ -54,16 +53,10 @@ export default function LinkInputScreen({ navigation }: ScreenProps<"LinkInput">
       }}
       errorMessage={isErrorVisible ? t(`link.problems.${problem}`) : null}
       hintMessage={isMessage ? t("link.looksLikeMessage") : null}
-      canSubmit={problem !== "empty" && !isMessage}
-      onSubmit={submitLink}
+      submitLabel={isMessage ? t("link.checkAsMessage") : undefined}
+      canSubmit={problem !== "empty"}
+      onSubmit={isMessage ? moveToMessageInput : submitLink}
     >
-      {isMessage && (
-        <Button
-          icon="chatbubble-ellipses"
-          label={t("link.checkAsMessage")}
-          onPress={moveToMessageInput}
-        />
-      )}
       <DraftActions draft={draft} canPaste />
       <Notice icon="lock-closed" title={t("link.neverOpened")} />
     </TextInputLayout>

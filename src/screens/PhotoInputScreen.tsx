@@ -11,12 +11,14 @@ import PermissionDenied from "../components/input/PermissionDenied";
 import ScreenContainer from "../components/ScreenContainer";
 import ScreenTitle from "../components/ScreenTitle";
 import { useCamera } from "../hooks/useCamera";
+import { useServices } from "../hooks/useServices";
 import type { ScreenProps } from "../navigation/routes";
 import { useImageDraftStore } from "../store/imageDraftStore";
 import { sizes } from "../theme/tokens";
 
 export default function PhotoInputScreen({ navigation }: ScreenProps<"PhotoInput">) {
   const { t } = useTranslation();
+  const { system } = useServices();
   const draft = useImageDraftStore((state) => state.photo);
   const { isDenied, hasFailed, takePhoto } = useCamera();
 
@@ -26,6 +28,7 @@ export default function PhotoInputScreen({ navigation }: ScreenProps<"PhotoInput
     return (
       <PermissionDenied
         inputType="photo"
+        onOpenSettings={system.openSettings}
         alternative={
           <Button
             variant="tinted"

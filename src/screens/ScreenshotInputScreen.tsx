@@ -16,7 +16,7 @@ import { useImageDraftStore } from "../store/imageDraftStore";
 export default function ScreenshotInputScreen() {
   const { t } = useTranslation();
   const draft = useImageDraftStore((state) => state.screenshot);
-  const { isLibraryDenied, isClipboardEmpty, pickScreenshot, pasteScreenshot } =
+  const { isLibraryDenied, isClipboardEmpty, pickScreenshot, pasteScreenshot, openSettings } =
     useScreenshotPicker();
 
   const clipboardNotice = isClipboardEmpty && <ImageProblemNotice problem="emptyClipboard" />;
@@ -31,7 +31,12 @@ export default function ScreenshotInputScreen() {
 
   if (isLibraryDenied) {
     return (
-      <PermissionDenied inputType="screenshot" alternative={pasteButton} notice={clipboardNotice} />
+      <PermissionDenied
+        inputType="screenshot"
+        onOpenSettings={openSettings}
+        alternative={pasteButton}
+        notice={clipboardNotice}
+      />
     );
   }
   if (draft !== null && draft.status !== "failed") {

@@ -17,6 +17,7 @@ export default function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
       illustration={<WelcomeIllustration />}
       illustrationHeightRatio={0.474}
       onSwipeForward={openNextCard}
+      isFooterAlwaysFixed
       footer={<Button label={t("onboarding.welcome.next")} onPress={openNextCard} />}
     >
       <Typography variant="explanation" isMuted>

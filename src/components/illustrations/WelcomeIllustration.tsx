@@ -9,7 +9,7 @@ export default function WelcomeIllustration() {
   return (
     <SeaScene viewBoxHeight={400}>
       <Path
-        d="M251 124-1800-710V380H-120L251 163a44 44 0 0 1 0-39z"
+        d="M251 124 0 22a340 340 0 0 0 0 288L251 163a44 44 0 0 1 0-39z"
         fill={illustrationColors.yellow}
       />
       <Lighthouse x={292} y={142} scale={1.82} />

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useServices } from "../../hooks/useServices";
 import type { ImageInputType } from "../../lib/check";
 import { inputTypeIcons } from "../../theme/icons";
 import BackButton from "../BackButton";
@@ -12,6 +11,7 @@ import StatusMessage from "../StatusMessage";
 
 type PermissionDeniedProps = {
   inputType: ImageInputType;
+  onOpenSettings: () => void;
   /** The button that offers another way to give the image. */
   alternative: ReactNode;
   notice?: ReactNode;
@@ -19,11 +19,11 @@ type PermissionDeniedProps = {
 
 export default function PermissionDenied({
   inputType,
+  onOpenSettings,
   alternative,
   notice,
 }: PermissionDeniedProps) {
   const { t } = useTranslation();
-  const { system } = useServices();
 
   return (
     <ScreenContainer
@@ -36,7 +36,7 @@ export default function PermissionDenied({
       notice={notice}
       footer={
         <>
-          <Button label={t("image.openSettings")} onPress={system.openSettings} />
+          <Button label={t("image.openSettings")} onPress={onOpenSettings} />
           {alternative}
         </>
       }

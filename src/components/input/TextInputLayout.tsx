@@ -19,6 +19,7 @@ type TextInputLayoutProps = PropsWithChildren<{
   fieldProps: TextFieldProps;
   errorMessage: string | null;
   hintMessage?: string | null;
+  submitLabel?: string;
   canSubmit: boolean;
   onSubmit: () => void;
 }>;
@@ -31,6 +32,7 @@ export default function TextInputLayout({
   fieldProps,
   errorMessage,
   hintMessage = null,
+  submitLabel,
   canSubmit,
   onSubmit,
   children,
@@ -55,7 +57,12 @@ export default function TextInputLayout({
       }
       isFooterAlwaysFixed
       footer={
-        <Button icon="search" label={t("input.check")} isDisabled={!canSubmit} onPress={onSubmit} />
+        <Button
+          icon="search"
+          label={submitLabel ?? t("input.check")}
+          isDisabled={!canSubmit}
+          onPress={onSubmit}
+        />
       }
     >
       {isTitleVisible && <ScreenTitle title={title} subtitle={subtitle} />}

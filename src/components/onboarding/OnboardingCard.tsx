@@ -8,7 +8,10 @@ import ScreenContainer, { type ScreenContainerProps } from "../ScreenContainer";
 import Typography from "../Typography";
 import PageIndicator from "./PageIndicator";
 
-type OnboardingCardProps = Pick<ScreenContainerProps, "children" | "footer" | "notice"> & {
+type OnboardingCardProps = Pick<
+  ScreenContainerProps,
+  "children" | "footer" | "isFooterAlwaysFixed" | "notice"
+> & {
   pageIndex: number;
   title: string;
   illustration: ReactNode;
