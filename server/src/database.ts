@@ -6,6 +6,8 @@ import { migrationSource } from "./migrations/migrationSource";
 
 const POOL_SIZE = 10;
 const DATABASE_TIMEOUT_MS = 4000;
+/** Longer, because a burst of requests queues for the pool even while the database is healthy. */
+const POOL_WAIT_TIMEOUT_MS = 10_000;
 
 /** Returns a connection pool. It connects on first use, and reconnects after an outage. */
 export function connectToDatabase(databaseUrl: string, logger: Logger): Knex {
@@ -40,7 +42,7 @@ function createPool(logger: Logger, clientConfig: Omit<ClientConfig, "types">): 
     client: "pg",
     connection: { ...clientConfig, connectionTimeoutMillis: DATABASE_TIMEOUT_MS },
     pool: { min: 0, max: POOL_SIZE },
-    acquireConnectionTimeout: DATABASE_TIMEOUT_MS,
+    acquireConnectionTimeout: POOL_WAIT_TIMEOUT_MS,
     // Keeps bound values out of error messages.
     compileSqlOnError: false,
     // Knex prints each connection error as well as throwing it.
