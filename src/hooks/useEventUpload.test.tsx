@@ -87,6 +87,17 @@ describe("usage events", () => {
     ]);
   });
 
+  it("include a trial that became a paid plan between launches", async () => {
+    await renderApp(createFakeServices({ entitlement: createEntitlement("trialing") }));
+    services = createFakeServices({ entitlement: createEntitlement("active") });
+
+    await restartApp(services);
+
+    expect(await getSentBatches()).toMatchObject([
+      { events: [{ name: "subscription_started", plan: "annual" }] },
+    ]);
+  });
+
   it("carry the first campaign only", async () => {
     services.appLinks.getInstallReferrer.mockResolvedValue("utm_source=radio&utm_campaign=winter");
     services.appLinks.getLaunchUrl.mockResolvedValue("scamlight://open?utm_source=poster");

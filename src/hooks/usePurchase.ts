@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import type { PlanOffer } from "../services/billingService";
 import { useQuotaStore } from "../store/quotaStore";
-import { recordPurchase } from "../store/recordPurchase";
+import { recordPurchase } from "../store/purchaseEvents";
 import { useServices } from "./useServices";
 
 export type PurchaseMessage =

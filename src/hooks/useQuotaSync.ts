@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 import type { Services } from "../services/services";
 import { takeSequenceNumber, useQuotaStore } from "../store/quotaStore";
-import { recordPurchase } from "../store/recordPurchase";
+import { recordPurchase, watchTrialConversion } from "../store/purchaseEvents";
 import { useForegroundEffect } from "./useForegroundEffect";
 import { useServices } from "./useServices";
 
@@ -13,6 +13,7 @@ import { useServices } from "./useServices";
 export function useQuotaSync(): void {
   const services = useServices();
 
+  useEffect(() => watchTrialConversion(), []);
   useForegroundEffect(() => Promise.all([refreshQuota(services), submitPurchases(services)]));
   useEffect(
     () => services.billing.addPurchaseListener(() => submitPurchases(services)),

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { ApiError } from "../services/apiClient";
 import { createFakeServices } from "../testing/fakeServices";
 import { SCAM_TEXT } from "../testing/fixtures";
 import { checkText, enterText, pressButtons, renderApp } from "../testing/renderApp";
@@ -42,6 +43,16 @@ describe("LinkInputScreen", () => {
     await checkText("Link", "paypal");
 
     expect(services.apiClient.analyzeItem).not.toHaveBeenCalled();
+  });
+
+  it("names the problem with an address that only the server refuses", async () => {
+    const services = createFakeServices();
+    services.apiClient.analyzeItem.mockRejectedValue(new ApiError("invalid_request"));
+    await renderApp(services);
+
+    await checkText("Link", "Mr.Smith");
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/doesn't look like a web address/);
   });
 
   it("moves a whole message to the Text screen on request", async () => {

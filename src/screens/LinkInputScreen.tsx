@@ -15,7 +15,9 @@ export default function LinkInputScreen({ navigation }: ScreenProps<"LinkInput">
   const [lastSubmittedText, setLastSubmittedText] = useState<string | null>(null);
 
   const parsedLink = parseLinkInput(draft.text);
-  const problem = parsedLink.isValid ? null : parsedLink.problem;
+  // Only the server knows the list of address endings, so it can refuse what the app accepts.
+  const serverProblem = draft.rejectionReason === "invalid_request" ? "not_a_link" : null;
+  const problem = parsedLink.isValid ? serverProblem : parsedLink.problem;
   const isMessage = problem === "message";
   // A half-typed address is not an error, so the problem is named only after Check is pressed.
   const isErrorVisible =
@@ -39,7 +41,7 @@ export default function LinkInputScreen({ navigation }: ScreenProps<"LinkInput">
     <TextInputLayout
       title={t("link.title")}
       subtitle={t("link.subtitle")}
-      draft={draft}
+      draft={serverProblem === null ? draft : { ...draft, rejectionReason: null }}
       fieldProps={{
         "aria-label": t("link.fieldLabel"),
         placeholder: t("link.placeholder"),

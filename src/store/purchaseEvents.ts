@@ -15,3 +15,12 @@ export function recordPurchase(entitlement: Entitlement): void {
     recordEvent({ name, plan: entitlement.plan });
   }
 }
+
+/** Records the event for a trial that becomes a paid plan. Returns a function that stops it. */
+export function watchTrialConversion(): () => void {
+  return useQuotaStore.subscribe(({ entitlement: { plan, state } }, previous) => {
+    if (previous.entitlement.state === "trialing" && state === "active" && plan !== "none") {
+      recordEvent({ name: "subscription_started", plan });
+    }
+  });
+}
