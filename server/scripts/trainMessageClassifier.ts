@@ -58,7 +58,7 @@ function trainClassifiers(corpus: Example[], cases: Example[]): WordingClassifie
 function countFlagged(examples: Example[], classifiers: WordingClassifiers | null): number {
   return examples.filter(({ wording }) => {
     const wordingPoints = classifiers === null ? 0 : scoreWording(wording, classifiers);
-    const points = scoreSignals(wording.foundTypes).points + wordingPoints;
+    const { points } = scoreSignals(wording.foundTypes, wordingPoints);
     return getRiskVerdict(getRiskScore(points)) !== "legit";
   }).length;
 }

@@ -1,12 +1,12 @@
 import type { TextRange } from "@scamlight/contract";
 
-import { EMERGENCY_RULES } from "../data/messages/emergencyRules";
 import messageWeights from "../data/messages/messageWeights.json" with { type: "json" };
 import { SIGNAL_RULES } from "../data/messages/signalRules";
 import type { AnalysisItem } from "./analysisItem";
 import { listRedFlags } from "./explanation/listRedFlags";
 import type { LinkReport } from "./links/linkSignal";
 import { detectChannel } from "./messages/detectChannel";
+import { detectEmergency } from "./messages/detectEmergency";
 import { findItemLinks, type ItemLink } from "./messages/findItemLinks";
 import { findMessageSignals } from "./messages/findMessageSignals";
 import { getMostSevereVerdict, getRiskScore } from "./messages/riskThresholds";
@@ -45,8 +45,8 @@ export function extractSignals(item: AnalysisItem): SignalReport {
   const links = getDistinctLinks(itemLinks);
   const { signals, sender, wording } = findMessageSignals(item, itemLinks);
   const { foundTypes } = wording;
-  const { points, scriptName, warningTypes } = scoreSignals(foundTypes);
   const wordingPoints = scoreWording(wording, messageWeights);
+  const { points, scriptName, warningTypes } = scoreSignals(foundTypes, wordingPoints);
   const channel = detectChannel(item, foundTypes);
 
   const warnings = warningTypes.flatMap(
@@ -62,13 +62,12 @@ export function extractSignals(item: AnalysisItem): SignalReport {
     scriptName,
     senderName: sender?.name ?? null,
     links,
-    riskScore:
-      channel === "link" ? (links[0]?.riskScore ?? 0) : getRiskScore(points + wordingPoints),
+    riskScore: channel === "link" ? (links[0]?.riskScore ?? 0) : getRiskScore(points),
     minimumVerdict: getMostSevereVerdict([
       ...links.map(({ minimumVerdict }) => minimumVerdict),
       ...warningTypes.map((type) => SIGNAL_RULES[type].minimumVerdict),
     ]),
-    isEmergency: foundTypes.some((type) => type in EMERGENCY_RULES),
+    isEmergency: detectEmergency(item.text, signals),
     channel,
   };
   const flaggedRanges = listRedFlags(item, findings).flatMap(({ range }) => range ?? []);

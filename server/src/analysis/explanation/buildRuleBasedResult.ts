@@ -1,6 +1,7 @@
 import { MAX_LIST_ITEM_COUNT, type Verdict } from "@scamlight/contract";
 
 import { SCAM_SCRIPTS } from "../../data/messages/scripts";
+import { SIGNAL_RULES } from "../../data/messages/signalRules";
 import type { AnalysisItem, Assessment } from "../analysisItem";
 import { explainLink } from "../links/explainLink";
 import { getMostSevereVerdict, getRiskVerdict } from "../messages/riskThresholds";
@@ -18,8 +19,13 @@ const CONFIDENCE_RANGES: Record<Verdict, { min: number; max: number }> = {
   legit: { min: 62, max: 92 },
 };
 
-function getConfidence(verdict: Verdict, riskScore: number): number {
-  const { min, max } = CONFIDENCE_RANGES[verdict];
+/** A Legit verdict that rests only on finding nothing wrong is less sure. */
+const UNSUPPORTED_LEGIT_RANGE = { min: 62, max: 78 };
+
+function getConfidence(verdict: Verdict, { riskScore, foundTypes }: SignalReport): number {
+  const isUnsupported =
+    verdict === "legit" && foundTypes.every((type) => SIGNAL_RULES[type].points >= 0);
+  const { min, max } = isUnsupported ? UNSUPPORTED_LEGIT_RANGE : CONFIDENCE_RANGES[verdict];
   const probability = verdict === "legit" ? 1 - riskScore : riskScore;
   return Math.min(max, Math.max(min, Math.round(probability * 100)));
 }
@@ -62,7 +68,7 @@ export function buildRuleBasedResult(
   const emergencySteps = report.isEmergency ? [buildEmergencyStep(item.locale)] : [];
   return {
     verdict,
-    confidence: getConfidence(verdict, report.riskScore),
+    confidence: getConfidence(verdict, report),
     ...explanation,
     nextSteps: [...emergencySteps, ...nextSteps].slice(0, MAX_LIST_ITEM_COUNT),
     isEmergency: report.isEmergency,

@@ -15,13 +15,13 @@ const EMERGENCY_EXPLANATION: LegitExplanation = {
   nextSteps: ["Ask someone you trust to be with you"],
 };
 
-const EVERYDAY_NAMES: Record<Channel, string> = {
-  message: "an everyday message",
-  email: "an everyday email",
-  call: "an everyday call",
-  letter: "an everyday letter or note",
-  visit: "an everyday visit",
-  link: "an everyday link",
+const DEFAULT_NAMES: Record<Channel, string> = {
+  message: "a normal message",
+  email: "a normal email",
+  call: "a normal call",
+  letter: "a normal letter or note",
+  visit: "a normal visit",
+  link: "a normal link",
 };
 
 /** With any of these present, it would be untrue to say that the item asks for nothing. */
@@ -40,15 +40,15 @@ const POSSIBLE_REQUEST_TYPES: SignalType[] = [
 function getReason(report: SignalReport): string {
   if (hasAnyType(report, ["officialLinksOnly"])) {
     const owner = report.links[0]?.summary.brand?.name ?? "government";
-    return `The link goes to a real ${owner} website.`;
+    return `The link goes to a real ${owner} site.`;
   }
 
   const reassurance = report.foundTypes
     .map((type) => SIGNAL_RULES[type])
     .find(({ points, reason }) => points < 0 && reason !== undefined);
   const defaultReason = hasAnyType(report, POSSIBLE_REQUEST_TYPES)
-    ? "It doesn’t match the tricks that scams use."
-    : "{It doesn’t|They didn’t} ask for money, codes or personal details.";
+    ? "It doesn’t match any scam that we know."
+    : "{It doesn’t|They didn’t} ask you for money, codes or details.";
   return reassurance?.reason ?? defaultReason;
 }
 
@@ -71,7 +71,7 @@ export function explainLegitItem(item: AnalysisItem, report: SignalReport): Legi
     requires.every((type) => report.foundTypes.includes(type)),
   );
   const verb = item.inputType === "describe" ? "sounds" : "looks";
-  const name = kind?.name ?? EVERYDAY_NAMES[report.channel];
+  const name = kind?.name ?? DEFAULT_NAMES[report.channel];
   const reason = fillTemplate(kind?.reason ?? getReason(report), report);
 
   return {

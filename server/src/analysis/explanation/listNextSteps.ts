@@ -51,7 +51,7 @@ function listUnsafeActions(report: SignalReport): string[] {
       [...SIGNAL_GROUPS.link, "bareLink", "senderNamedLink"],
     ],
     ["open the file", ["attachmentPrompt", "appFile"]],
-    ["call the number it gives", ["callRequest"]],
+    ["call the number", ["callRequest"]],
     ["pay", [...SIGNAL_GROUPS.payment, "instantPayment", "cardCodeTheme"]],
     ["give any details", SIGNAL_GROUPS.details],
   ];

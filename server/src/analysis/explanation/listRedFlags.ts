@@ -42,7 +42,8 @@ function describeSignal(item: AnalysisItem, findings: Findings, signal: Signal):
     ({ summary }) => (summary.domain ?? summary.displayHost) === signal.detail,
   );
   if (link !== undefined && LINK_REPORT_TYPES.includes(signal.type)) {
-    return describeLinkSignals(link).slice(0, MAX_FLAGS_PER_LINK);
+    const ruleSignals = link.signals.filter(({ type }) => type !== "learnedPattern");
+    return describeLinkSignals({ ...link, signals: ruleSignals }).slice(0, MAX_FLAGS_PER_LINK);
   }
 
   const { redFlag = "", isQuoted } = SIGNAL_RULES[signal.type];

@@ -2,6 +2,7 @@ import type { Channel } from "@scamlight/contract";
 
 import type { SignalType } from "../../data/messages/signalRules";
 import type { AnalysisItem } from "../analysisItem";
+import { hasAnyType } from "./hasAnyType";
 
 const DESCRIBED_CHANNELS: Partial<Record<SignalType, Channel>> = {
   doorstepCaller: "visit",
@@ -10,6 +11,7 @@ const DESCRIBED_CHANNELS: Partial<Record<SignalType, Channel>> = {
   byLetter: "letter",
   byMessage: "message",
   onlineAcquaintance: "message",
+  courtshipTheme: "message",
 };
 
 const EMAIL_HEADER = /^[> ]{0,4}(?:subject|re|fwd?):|<[\w.+-]{1,64}@/im;
@@ -24,10 +26,12 @@ function detectDescribedChannel(foundTypes: SignalType[]): Channel {
   if (channel !== undefined) {
     return channel;
   }
-  if (foundTypes.includes("homeRepair") || foundTypes.includes("tradeTheme")) {
+  if (hasAnyType({ foundTypes }, ["homeRepair", "tradeTheme"])) {
     return "visit";
   }
-  return foundTypes.includes("contactTheme") ? "call" : "message";
+  return hasAnyType({ foundTypes }, ["contactTheme", "officialTheme", "police"])
+    ? "call"
+    : "message";
 }
 
 /** Returns how item reached the user. foundTypes must be in order of first occurrence. */

@@ -52,7 +52,9 @@ export function findMessageSignals(
   );
   const tokens = tokenizeText(item.text, entities, LEXICON);
   const sender = findClaimedSender(item.text, tokens);
-  const wordingSignals = findWordingSignals(item.text, tokens);
+  const wordingSignals = findWordingSignals(item.text, tokens).filter(
+    ({ type }) => type !== "readerStartedIt" || item.inputType === "describe",
+  );
   const isBareLink = links.length > 0 && tokens.every(({ word }) => word === "#link");
 
   const signals: Signal[] = [

@@ -1,4 +1,4 @@
-import { EMERGENCY_RULES } from "../../data/messages/emergencyRules";
+import { EMERGENCY_RULES, EMERGENCY_THEMES } from "../../data/messages/rules/emergencyRules";
 import {
   HYPOTHETICAL_PHRASES,
   MENTION_PHRASES,
@@ -12,6 +12,8 @@ import { createPhraseMatcher, type PhraseMatch } from "./phraseMatcher";
 import { isLongText, type Token } from "./tokenizeText";
 
 type RuleMatch = PhraseMatch & { name: keyof typeof WORDING_RULES };
+
+const DANGER_RULES = { ...EMERGENCY_RULES, ...EMERGENCY_THEMES };
 
 const matcher = createPhraseMatcher(
   [
@@ -52,7 +54,7 @@ export function findWordingSignals(text: string, tokens: Token[]): Signal[] {
       .filter(({ name }) => !(isLongText(tokens) && name in THEME_RULES))
       .filter(({ name, startIndex }) => !mentionedIndexes.has(startIndex) || name in CONTEXT_RULES)
       .filter(
-        ({ name, startIndex }) => !(hypotheticalIndexes.has(startIndex) && name in EMERGENCY_RULES),
+        ({ name, startIndex }) => !(hypotheticalIndexes.has(startIndex) && name in DANGER_RULES),
       )
       .filter(({ startIndex }) => !isNegated(tokens, startIndex))
       .map(({ name, startIndex, endIndex }) => ({

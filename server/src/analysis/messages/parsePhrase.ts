@@ -48,7 +48,7 @@ function parseExclusion(part = ""): Set<string> {
   return part.startsWith("!") ? parseLabels(part.slice(1)) : new Set();
 }
 
-/** Parses the phrase syntax that data/messages/wordingRule.ts describes. */
+/** Parses the phrase syntax that data/messages/rules/wordingRule.ts describes. */
 export function parsePhrase(phrase: string): ParsedPhrase {
   const parts = phrase.split(" ");
   const slots: Slot[] = [];

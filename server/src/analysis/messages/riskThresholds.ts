@@ -3,6 +3,8 @@ import type { Verdict } from "@scamlight/contract";
 const SUSPICIOUS = { points: 10, riskScore: 0.5 };
 const SCAM = { points: 21, riskScore: 0.9 };
 
+export const MAX_SUSPICIOUS_POINTS = SCAM.points - 1;
+
 const VERDICTS_BY_SEVERITY: Verdict[] = ["scam", "suspicious", "legit"];
 
 /** Maps points to the range 0 to 1, on the logistic curve that passes through both thresholds. */

@@ -3,6 +3,7 @@ import { GENERAL_SCRIPTS } from "../../data/messages/scripts/generalScripts";
 import { SIGNAL_GROUPS } from "../../data/messages/signalGroups";
 import { SIGNAL_RULES, type SignalType, STORY_RULES } from "../../data/messages/signalRules";
 import { matchScripts } from "./matchScripts";
+import { MAX_SUSPICIOUS_POINTS } from "./riskThresholds";
 
 type Score = {
   points: number;
@@ -26,36 +27,48 @@ function sumPoints(types: SignalType[]): number {
   return types.reduce((sum, type) => sum + getPoints(type), 0);
 }
 
-function getReassurancePoints(foundTypes: SignalType[], countedTypes: SignalType[]): number {
-  const isDecided = countedTypes.some(
-    (type) => getPoints(type) >= DECISIVE_POINTS || WRONG_ADDRESS_TYPES.has(type),
-  );
-  const points = -sumPoints(foundTypes.filter((type) => getPoints(type) < 0));
-  return isDecided ? 0 : Math.min(points, MAX_REASSURANCE_POINTS);
+function isDecisive(type: SignalType): boolean {
+  return getPoints(type) >= DECISIVE_POINTS || WRONG_ADDRESS_TYPES.has(type);
 }
 
-/** Adds the points of the signals to those of the strongest script, less any reassurance. */
-export function scoreSignals(foundTypes: SignalType[]): Score {
-  const matches = matchScripts(foundTypes);
-  const scriptedTypes = matches.filter(({ points }) => points > 0).flatMap(({ types }) => types);
-  const countedTypes = foundTypes.filter(
-    (type) => getPoints(type) > 0 && (scriptedTypes.includes(type) || !(type in STORY_RULES)),
-  );
-  const warningPoints =
-    sumPoints(countedTypes) + Math.max(0, ...matches.map(({ points }) => points));
+/** Returns true if type counts against an item whichever script the item follows. */
+function isGeneralWarning(type: SignalType): boolean {
+  return getPoints(type) > 0 && !(type in STORY_RULES);
+}
 
-  // A particular script explains an item better than a general one, even with fewer points.
-  const script = matches.find(({ scriptName }) => !(scriptName in GENERAL_SCRIPTS)) ?? matches[0];
-  const scriptTypes = script?.types ?? [];
+function listWarningTypes(foundTypes: SignalType[], scriptTypes: SignalType[]): SignalType[] {
   const getRank = (type: SignalType): number =>
     getPoints(type) + (scriptTypes.includes(type) ? SCRIPT_RANK_POINTS : 0);
-  const warningTypes = foundTypes
-    .filter((type) => scriptTypes.includes(type) || (getPoints(type) > 0 && !(type in STORY_RULES)))
-    .filter((type) => SIGNAL_RULES[type].redFlag !== undefined);
+
+  return foundTypes
+    .filter((type) => scriptTypes.includes(type) || isGeneralWarning(type))
+    .filter((type) => SIGNAL_RULES[type].redFlag !== undefined)
+    .sort((a, b) => getRank(b) - getRank(a));
+}
+
+/** Adds the points of the signals, the strongest script and the wording, less any reassurance. */
+export function scoreSignals(foundTypes: SignalType[], wordingPoints: number): Score {
+  const matches = matchScripts(foundTypes);
+  const scriptedTypes = matches.flatMap(({ types }) => types);
+  const countedTypes = foundTypes.filter(
+    (type) => isGeneralWarning(type) || (type in STORY_RULES && scriptedTypes.includes(type)),
+  );
+  const hasDecisiveType = countedTypes.some(isDecisive);
+  const reassuringTypes = foundTypes.filter((type) => getPoints(type) < 0 && !hasDecisiveType);
+  const points =
+    sumPoints(countedTypes) +
+    Math.max(0, ...matches.map((match) => match.points)) +
+    Math.max(sumPoints(reassuringTypes), -MAX_REASSURANCE_POINTS) +
+    wordingPoints;
+
+  // A particular script explains an item better than a general one, even with fewer points.
+  const particularScript = matches.find(({ scriptName }) => !(scriptName in GENERAL_SCRIPTS));
+  const script = particularScript ?? matches[0];
+  const canBeScam = hasDecisiveType || particularScript !== undefined;
 
   return {
-    points: warningPoints - getReassurancePoints(foundTypes, countedTypes),
+    points: canBeScam ? points : Math.min(points, MAX_SUSPICIOUS_POINTS),
     scriptName: script?.scriptName ?? null,
-    warningTypes: warningTypes.sort((a, b) => getRank(b) - getRank(a)),
+    warningTypes: listWarningTypes(foundTypes, script?.types ?? []),
   };
 }

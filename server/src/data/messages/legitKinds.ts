@@ -16,7 +16,7 @@ export const LEGIT_KINDS: LegitKind[] = [
   {
     requires: ["codeDelivery", "parcel"],
     name: "a code for a delivery",
-    step: "Give the code only to the driver at your door, never by phone or text",
+    step: "Use the code only when you get the parcel. Never give it by phone or text",
   },
   {
     requires: ["codeDelivery"],
@@ -43,7 +43,7 @@ export const LEGIT_KINDS: LegitKind[] = [
   },
   {
     requires: ["appointment"],
-    name: "a normal appointment reminder",
+    name: "a note about a booking",
     step: "To change it, call them on the number you already have",
   },
   {
@@ -73,7 +73,7 @@ export const LEGIT_KINDS: LegitKind[] = [
   },
   {
     requires: ["parcel"],
-    name: "a normal delivery update",
+    name: "normal news of a parcel",
     step: "To be sure, track the parcel where you ordered it",
   },
   {
@@ -82,8 +82,18 @@ export const LEGIT_KINDS: LegitKind[] = [
     step: "Don’t know this payment? Call your bank on the number on your card",
   },
   {
+    requires: ["giftCardMention"],
+    name: "normal talk about a gift",
+    reason: "No one is asking you for the numbers on the card.",
+  },
+  {
     requires: ["paymentRequest"],
-    name: "an everyday request to pay",
+    name: "a normal request to pay",
     step: "Pay only if you know them and you expected this",
+  },
+  {
+    requires: ["moneyTheme"],
+    name: "normal talk about money",
+    step: "Before you pay anyone, be sure that you know who they are",
   },
 ];

@@ -35,6 +35,7 @@ export const MENTION_PHRASES = [
   "watch-out|look-out|on-the-lookout|on-alert for",
   "dont|never|do-not fall for",
   "no agency|official|officer|company ..9 ask*|tell*|demand*",
+  "@fraudster are ..4 offering|targeting|knocking|calling|posing",
 ];
 
 /** In a warning about scams, these phrases also start a mention. */

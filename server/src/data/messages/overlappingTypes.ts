@@ -2,8 +2,8 @@ import type { SignalType } from "./signalRules";
 
 /** The red flags in one group make the same point, so only the strongest of them is shown. */
 export const OVERLAPPING_TYPES: SignalType[][] = [
-  ["deceptiveLink", "senderLinkMismatch", "unusualLink", "unverifiedLink"],
-  ["riskyLink", "shortenedLink", "unverifiedLink"],
+  ["deceptiveLink", "riskyLink", "senderLinkMismatch", "unusualLink", "unverifiedLink"],
+  ["shortenedLink", "unverifiedLink"],
   ["senderEmailMismatch", "freeEmailAddress"],
   ["foreignNumber", "unsavedNumber"],
   ["premiumNumber", "premiumRate", "callRequest", "phoneNumber"],

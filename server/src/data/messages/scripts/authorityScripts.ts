@@ -76,6 +76,7 @@ export const AUTHORITY_SCRIPTS = {
         points: 10,
         requires: "taxOffice|government refundOffer @link|@details|upfrontFee|keypadRequest",
       },
+      { points: 0, requires: "taxOffice refundOffer" },
     ],
     claim: "{This says|They say} the government has money for you.",
     senderClaim: "{This claims|They claim} to be from {sender} and {says|say} you are owed money.",

@@ -14,7 +14,7 @@ export const GENERAL_SCRIPTS = {
       { points: 4, requires: "unsavedNumber|foreignNumber|freeEmailAddress @payment|@details" },
       { points: 0, requires: "@phone|freeEmailAddress|unsavedNumber|@payment|@details" },
     ],
-    claim: "Someone that we can’t confirm wants something from you.",
+    claim: "Someone wants something from you, and we can’t tell who they are.",
     trick: "It may be a trick to get your money or details.",
     reason: "Anyone honest will be glad to wait while you check.",
     steps: [

@@ -1,4 +1,5 @@
 import { AUTHORITY_SCRIPTS } from "./authorityScripts";
+import { BILLING_SCRIPTS } from "./billingScripts";
 import { BUSINESS_SCRIPTS } from "./businessScripts";
 import { GENERAL_SCRIPTS } from "./generalScripts";
 import { OFFER_SCRIPTS } from "./offerScripts";
@@ -10,6 +11,7 @@ const SCRIPTS = {
   ...AUTHORITY_SCRIPTS,
   ...OFFER_SCRIPTS,
   ...BUSINESS_SCRIPTS,
+  ...BILLING_SCRIPTS,
   ...GENERAL_SCRIPTS,
 };
 

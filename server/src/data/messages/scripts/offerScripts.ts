@@ -149,6 +149,7 @@ export const OFFER_SCRIPTS = {
       { points: 10, requires: "paymentHoldTheme surplusTheme|giveBackTheme instantPayment" },
       { points: 8, requires: "listing paymentHoldTheme" },
       { points: 0, requires: "listing saleTheme|instantPayment|distanceTheme|reserveTheme" },
+      { points: 4, requires: "listing unverifiedLink", unless: "promotion|senderNamedLink|amount" },
     ],
     claim: "Someone wants to buy, sell or rent without meeting you.",
     trick: "You would pay first, and then they would vanish.",

@@ -21,6 +21,7 @@ export const PERSONAL_SCRIPTS = {
         requires: "shameTheme|compromisingMaterial audienceTheme|ultimatumTheme moneyTheme",
       },
       { points: 8, requires: "shameTheme cryptoPayment" },
+      { points: 9, requires: "shameTheme audienceTheme onlineAcquaintance @payment" },
     ],
     claim: "Someone is using threats to scare you into paying.",
     trick: "Paying only brings more demands.",

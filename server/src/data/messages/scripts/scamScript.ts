@@ -2,7 +2,7 @@ import type { ScamType } from "@scamlight/contract";
 
 /** Signals that mean more together than apart. */
 type Combination = {
-  /** Added to the points of the signals. With 0, it only names an item that is flagged anyway. */
+  /** Added to the points of the signals. Even with 0, it can give the item its name. */
   points: number;
   /**
    * Signal types separated by spaces, all of which must be present, in any order. As in a phrase,
@@ -25,6 +25,6 @@ export type ScamScript = {
   trick: string;
   /** How we can tell. Used when no signal has a reason that is more specific. */
   reason: string;
-  /** How to find out the truth, or what to do about this scam in particular. */
+  /** How to find out the truth. listNextSteps.ts fills in "{bankStep}" and "{accountStep}". */
   steps: string[];
 };

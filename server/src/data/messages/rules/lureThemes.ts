@@ -59,6 +59,7 @@ export const LURE_THEMES = {
       "ten-times|cash-back",
       "made @amount last|this|in",
       "pays ..4 @amount a|per day|week|month",
+      "i cleared|made|earned|withdrew @amount",
     ],
   },
   exclusiveTheme: {
@@ -67,6 +68,8 @@ export const LURE_THEMES = {
     phrases: [
       "vip|allocation|quota|institutional|pre-ipo|insider|exclusive|invitation|reserved|members",
       "account-manager|mentor|prof|professor|coach|uncle|aunt|taught|teach|show-you|analyst|assistant",
+      "uncles|aunts",
+      "kept|set|put ..2 aside for you",
     ],
   },
   buyInTheme: {
@@ -119,6 +122,7 @@ export const LURE_THEMES = {
       "the remainder|balance",
       "sent #number|@amount more|extra",
       "wrong person",
+      "meant to refund|send|pay",
     ],
   },
   giveBackTheme: {
@@ -188,6 +192,7 @@ export const LURE_THEMES = {
       "funds|money you sent|paid|invested",
       "took my money",
       "in liquidation",
+      "took|stole my|your savings|money|pension",
     ],
   },
   recoveryTheme: {
@@ -200,6 +205,7 @@ export const LURE_THEMES = {
       "got ..2 money|funds back",
       "repatriate",
       "class-action|set-aside|claims-bureau",
+      "arrested|caught the people|gang|men",
     ],
   },
   apologyTheme: {

@@ -25,7 +25,8 @@ export type SignalRule = {
  *
  *     pay|settle   either word             ..3       up to three other words
  *     the?         an optional slot        @amount   any phrase of that term in terms.ts
- *     block*       with regular endings    #link     a link; also #email, #phone, #money, #number
+ *     block*       with regular endings    #link     a link; also #email, #phone, #money,
+ *                                                    #number, and #masked for XX1234
  *     sign-in      two words in one slot   !zip      first or last: this word must not be there
  *
  * Words are written in lower case without apostrophes. A match that is negated ("never share this

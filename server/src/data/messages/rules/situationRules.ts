@@ -34,6 +34,7 @@ export const EXPOSURE_RULES = {
     phrases: [
       "i|ive|we|weve|and have|had? already|just? gave|given|told|entered|typed|put|read|filled ..5 @cardDetails|my-card|my-pin",
       "i|and|then put|typed|entered|filled in? the|my card|bank|details",
+      "filled everything|it-all|it in",
     ],
   },
   gaveSignInDetails: {

@@ -5,7 +5,7 @@ export const EVERYDAY_RULES = {
   scamWarning: {
     points: -4,
     phrases: [
-      "scam|scams|fraud|safety|security warning|awareness|tip|tips|advice|reminder",
+      "!a|any|the scam|scams|fraud|safety warning|awareness|tip|tips|advice|reminder",
       "scam|scams alert|going-round|going-around|doing-the-rounds|circulating",
       "spot|recognize|avoid|report ..2 scam|scams",
       "would|could|can you spot",
@@ -27,6 +27,7 @@ export const EVERYDAY_RULES = {
       "heads-up|watch-out|beware|be-careful|psa|fyi ..4 got|had|received|getting a|an|this ..1 call|text|email|letter",
       "warn your|others|everyone",
       "dont let them in",
+      "if anyone|someone calls|rings|phones|texts",
     ],
   },
   codeDelivery: {
@@ -65,6 +66,8 @@ export const EVERYDAY_RULES = {
       "youre|you-are booked|due",
       "prescription ..4 ready",
       "visit|technician|engineer ..3 booked|tomorrow",
+      "you have a|an mri|scan|x-ray|ultrasound|test|booking",
+      "your ..1 shot|jab|vaccination|scan|procedure|visit is",
     ],
   },
   receipt: {
@@ -73,13 +76,12 @@ export const EVERYDAY_RULES = {
       "payment|order|refund|transfer|recharge|transaction ..8 received|confirmed|successful|successfully|processed|issued",
       "thanks|thank-you for your payment|order|purchase|donation",
       "credited|debited|receipt",
+      "@amount spent",
     ],
   },
   bill: {
     points: 0,
-    phrases: [
-      "bill|invoice|statement|overdue|past-due|amount-due|balance-due|direct-debit|assessment",
-    ],
+    phrases: ["bill|invoice|statement|overdue|past-due|amount-due|balance-due|direct-debit"],
   },
   promotion: {
     points: -2,
@@ -87,6 +89,7 @@ export const EVERYDAY_RULES = {
       "#number|#money|percent off",
       "sale|discount|coupon|promo|cashback|deals|offers|special-offer",
       "shop|order|buy|recharge|book now",
+      "offer expires|ends",
     ],
   },
   recipe: {

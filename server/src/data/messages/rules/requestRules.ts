@@ -151,6 +151,11 @@ export const REQUEST_RULES = {
       "scan ..3 qr|code",
       "a link to|for|and|that|where|in",
       "with a link",
+      "went|go on|to|into the link",
+      "please visit !your|any|a|the|our|us|me|nearest|again|him|her",
+      "click for|on",
+      "claim|paid|pay|update|confirm|verify|login|log-in|sign-in|check it? here",
+      "view|open shared? folder|transfer|document|documents|file|message|messages",
     ],
   },
   attachmentPrompt: {

@@ -1,6 +1,6 @@
 import type { WordingRule } from "./wordingRule";
 
-/** Stories that frighten the reader. Genuine senders tell many of them too. */
+/** Stories of trouble with a service. Genuine senders tell many of them too. */
 export const ALARM_RULES = {
   parcel: {
     points: 0,
@@ -27,6 +27,8 @@ export const ALARM_RULES = {
       "holding ..3 item|items|parcel|package",
       "shipping|customs|delivery|postage|import|dispatch|postal fee|fees|charge|charges|duty|tax",
       "nobody|no-one was in|home|available",
+      "problem|problems|issue|issues ..4 deliver*|delivery|@parcel",
+      "address ..5 problem",
     ],
   },
   roadCharge: {
@@ -58,6 +60,7 @@ export const ALARM_RULES = {
       "unable|couldnt|not-able|could-not to? verify|validate|confirm your",
       "your ..2 plan|membership|subscription|account ..2 paused|lapsed|ended",
       "your ..2 page|whatsapp|facebook|instagram|email ..9 will be? closed|close|removed|deleted",
+      "account may|will be @locked",
     ],
   },
   mailboxProblem: {
@@ -72,6 +75,7 @@ export const ALARM_RULES = {
       "keep ..2 same|current password",
       "photos|files|videos|contacts ..5 be ..1 deleted|wiped|erased|removed|lost",
       "photos|files|videos ..4 removal|deletion",
+      "webmail|mailbox|account usage|quota|quotas",
     ],
   },
   unusualActivity: {
@@ -86,6 +90,7 @@ export const ALARM_RULES = {
       "fraud on my|your|the account|card",
       "not|didnt perform*",
       "scheduled|pending|new payment|transfer|charge",
+      "payee ..7 added",
     ],
   },
   disownPrompt: {
@@ -113,6 +118,7 @@ export const ALARM_RULES = {
       "update ..2 billing|payment",
       "overdue|past-due|arrears",
       "couldnt|could-not|unable-to renew",
+      "trouble|problem ..4 billing|payment",
     ],
   },
   surpriseCharge: {
@@ -172,128 +178,6 @@ export const ALARM_RULES = {
       "#number|thirty|twenty minutes away",
       "off|disconnected|disconnection|cut ..3 today",
       "technician|crew|truck|engineer ..3 on-the-way|on-his-way|on-its-way|dispatched|en-route",
-    ],
-  },
-  crimeAccusation: {
-    points: 6,
-    redFlag: "{It says|They say} you are linked to a crime",
-    phrases: [
-      "your|my ..4 name|number|identity|aadhaar|ssn|sin|account|id|passport|sim|details ..10 laundering|trafficking|drugs|criminal|crime|crimes|illegal|investigation|smuggling",
-      "parcel|package|shipment|courier ..12 drugs|narcotics|passports|illegal|contraband|mdma",
-      "social-security|social-insurance|ssn|sin|national-insurance|tax-file number? ..5 suspend*|compromised|cancelled|canceled|blocked|terminated|frozen",
-      "suspend* ..2 social-security|social-insurance|ssn|national-insurance",
-      "missed|failed|didnt|skipped|failure ..5 jury",
-      "illegal|indecent|child ..1 material|content|images|pornography|websites",
-      "tax fraud|evasion",
-      "visa|immigration ..5 problem|cancelled|revoked|irregularity|violation|expired",
-      "in|under my|your name ..12 cocaine|drugs|blood|laundering|narcotics",
-      "in contempt",
-      "fir is|has-been? registered|filed",
-      "you|i are|am a? suspect",
-    ],
-  },
-  investigationHelp: {
-    points: 6,
-    redFlag: "{It asks|They ask} you to help with a secret investigation",
-    phrases: [
-      "help|assist|helping|cooperate ..5 investigation|catch|sting|undercover|trap",
-      "undercover|covert|secret|internal operation|investigation",
-      "someone|somebody|employee|staff ..1 at|in|inside my|the|your branch",
-    ],
-  },
-  newNumber: {
-    points: 3,
-    redFlag: "{It claims|They claim} a new number or a broken phone",
-    phrases: [
-      "new|temporary|temp|spare|other|different|borrowed number|phone|mobile|sim|line|cell",
-      "changed my number|phone",
-      "phone|phones|mobile|screen|cell|iphone ..5 broke|broken|smashed|died|dead|stolen|lost|toilet|loo|water|cracked|damaged|sink|bath|repair*|packed-in|nicked|wash",
-      "lost|broke|broken|smashed|dropped|cracked|damaged my|his|her phone|mobile|cell|iphone",
-      "friends|mates|colleagues|someone-elses|neighbors|roommates phone|mobile|cell|number",
-      "save this|my number",
-      "delete ..2 old number|one",
-      "loaner|personal-cell",
-      "not|isnt her|his|their usual|normal|own? number",
-      "phone ..3 washing-machine|lake|pool|river",
-      "changed network|provider|carrier",
-      "my number from now on",
-    ],
-  },
-  lockedOutOfBank: {
-    points: 5,
-    redFlag: "There is an excuse for why they can’t pay it themselves",
-    phrases: [
-      "cant|cannot|unable-to|couldnt|wont-let-me|locked-out ..4 my|his|her|the|online ..1 bank|banking|accounts|account|funds|money",
-      "my|his|her|the bank|banking|account|accounts|card|cards app? ..3 wont|doesnt|isnt|frozen|not-working|not-set-up",
-      "wallet|purse|bag|cards ..3 stolen",
-      "wallet|purse|bag|cards was|were|got taken|snatched",
-      "brought|have|got the wrong card",
-    ],
-  },
-  relativeInTrouble: {
-    points: 3,
-    redFlag: "{It says|They say} someone you love is in sudden trouble",
-    phrases: [
-      "bail|bailed|bond-money|kidnapped|ransom|mugged|stranded",
-      "in jail|custody|prison|a-cell|trouble|lockup",
-      "been|was|got|hes|shes|im|is arrested|detained|robbed|locked-up",
-      "in|had|caused a|an ..1 accident|crash|wreck",
-      "crashed|wrecked the|his|her|my|a car",
-      "hit a ..1 woman|pedestrian|child|lady|cyclist",
-      "police ..2 have|took|holding|kept his|her|my|him",
-      "we|they have|had|got your|my @youngRelative",
-      "set|post|posted ..1 bond",
-    ],
-  },
-  changedVoice: {
-    points: 5,
-    redFlag: "The voice was odd, or they let you guess the name",
-    phrases: [
-      "sound* ..1 funny|different|strange|odd|muffled",
-      "didnt|not|doesnt sound ..1 like",
-      "broke|broken my|his|her? nose",
-      "guess who",
-      "your favorite|favourite|oldest grandson|granddaughter|grandchild|nephew",
-    ],
-  },
-  compromisingMaterial: {
-    points: 6,
-    redFlag: "{It claims|They claim} to have private pictures or secrets",
-    phrases: [
-      "i|we|ive|weve ..3 hacked|installed|put|placed|planted|infected|gained ..4 spyware|malware|trojan|your-device*|your-phone|your-computer|your-email|your-webcam|access|pegasus",
-      "recorded|filmed|watching|recording|captured you|me ..6 webcam|camera|porn|adult|masturbating|yourself|months",
-      "intimate|nude|naked|explicit|compromising|embarrassing|private|sexual photo*|picture*|pics|video*|images|footage|recording*",
-      "nudes|sextape|masturbating|masturbation|pleasuring",
-      "adult|porn|pornographic site*|website*|video*",
-      "your|my webcam",
-      "i know ..3 secret*|affair|cheating|what-you-did|youve-been",
-      "have|got|has|saved ..2 video|videos|pics|photos|pictures|screenshots|recording of you|me|our",
-      "have seen everything",
-    ],
-  },
-  exposureThreat: {
-    points: 4,
-    redFlag: "{It threatens|They threaten} to shame or harm you",
-    phrases: [
-      "send|share|post|release|leak|publish|forward|show|sent|goes|go ..7 your|my|all ..2 contacts|followers|employer|coworkers|colleagues|friends-and-family|family-and-friends|friends-list",
-      "or|otherwise|unless ..6 send|share|post|release|leak|publish|show|tell|goes|go|sees|see|gets ..6 wife|husband|family|everyone|friends|online|boss|church|school",
-      "ruin|destroy your|my life|reputation|marriage",
-      "expose you|me",
-      "hired|paid ..3 to kill|hurt|harm",
-      "know where you|i live",
-      "forget you exist",
-      "or|otherwise|unless ..4 kill|hurt|harm you|me|her|him",
-      "hired|paid ..3 to end your life",
-      "all your contacts|friends|family will",
-    ],
-  },
-  homeRepair: {
-    points: 2,
-    redFlag: "They found work to do that you didn’t ask for",
-    phrases: [
-      "roof|roofer*|tiles|slates|shingles|chimney|gutter*|driveway|tarmac|asphalt|blacktop|bitumen|paving|insulation|damp|trees|loft",
-      "left-over|leftover",
-      "tree|hedge|ridge|patio|fascia*|pointing|solar|siding|foundation|drains|power-wash*|jet-wash*|lop",
     ],
   },
 } satisfies Record<string, WordingRule>;

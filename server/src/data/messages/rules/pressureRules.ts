@@ -73,6 +73,7 @@ export const PRESSURE_RULES = {
       "dont run it by",
       "keep ..2 from public|your-family|everyone",
       "not|dont visit|approach|contact|call|go-to a|the|your branch|bank|liquidator|insurer|irs|police",
+      "say nothing to",
     ],
   },
   coverStory: {
@@ -90,11 +91,13 @@ export const PRESSURE_RULES = {
       "continue|click|carry-on|proceed past|through ..2 warning*",
       "if the? teller|cashier|bank ask* ..1 its for",
       "self checkout ..4 dont ask",
+      "see|get a ..1 warning ..3 normal|ignore",
+      "dont|never mind the bank",
     ],
   },
   stayOnLine: {
     points: 6,
-    redFlag: "They won’t let you hang up or step away",
+    redFlag: "{It tells|They tell} you not to stop or step away",
     phrases: [
       "dont|not|mustnt|cant|couldnt|never allowed? to? hang-up|put-the-phone-down|end-the-call|disconnect-the-call|cut-the-call|leave-the-room",
       "wouldnt|wont let me hang-up|go|off",

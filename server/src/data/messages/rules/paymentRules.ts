@@ -116,7 +116,6 @@ export const PAYMENT_RULES = {
   bulkTransfer: {
     points: 3,
     redFlag: "{It tells|They tell} you to move or take out your money",
-    goal: "you to move your money",
     phrases: [
       "@request ..6 move|transfer|withdraw|shift|take-out|draw-out|empty|liquidate ..3 @money|everything|it-all|@amount|the-lot",
       "@request ..4 buy ..3 gold|bullion|watch|rolex|euros",

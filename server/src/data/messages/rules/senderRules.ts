@@ -21,6 +21,7 @@ export const SENDER_RULES = {
       "from the revenue|tax",
       "tax resolution|enforcement|processing",
       "revenue canada",
+      "tax board",
     ],
   },
   government: {
@@ -73,6 +74,7 @@ export const SENDER_RULES = {
       "its me",
       "guess who",
       "my|our|your @youngRelative",
+      "its your @youngRelative",
     ],
   },
   employer: {
@@ -84,6 +86,8 @@ export const SENDER_RULES = {
       "reimburse*|expense-it|payroll",
       "the|our|a staff|team|employees|client|clients",
       "rev|diocese|parishioners|congregation|head-teacher|dean|president",
+      "staff recognition|appreciation|rewards",
+      "for expenses",
     ],
   },
   lawyer: {
@@ -119,8 +123,10 @@ export const SENDER_RULES = {
       "meet|together|hold-you ..2 at-last|first-time",
       "oil-rig|the-rig|offshore-platform|peacekeeping|deployed-in|deployed-to|on-deployment|commanding-officer|leave-papers|leave-request",
       "surgeon|doctor|soldier|engineer|general|colonel|captain ..4 syria|yemen|afghanistan|iraq|overseas|abroad|un|united-nations|ship",
-      "come|fly|flight|ticket ..3 see-you|see-me|to-you|visit-me|be-with-you|be-with-me",
+      "fly|flight|ticket|visa ..3 see-you|see-me|to-you|visit-me|be-with-you|be-with-me",
+      "want ..3 come to you",
       "online|internet girlfriend|boyfriend|friend|partner|fiance",
+      "the rigs",
     ],
   },
   doorstepCaller: {

@@ -109,3 +109,46 @@ export const EMERGENCY_RULES = {
     ],
   },
 } satisfies Record<string, WordingRule>;
+
+/** Indirect signs. One means little, so a theme needs two different matches in a short text. */
+export const EMERGENCY_THEMES = {
+  despairTheme: {
+    points: 0,
+    phrases: [
+      "ashamed|hopeless|worthless|burden|despair|goodbye|had-enough|no-way-out|giving-up|life-insurance",
+      "cant|cannot face|bear|cope|take-it|take-any-more|do-this|stop-crying",
+      "no|the|a|any point|reason ..1 keep|going|living|anything|carry|being|anymore|any-more",
+      "dont really? see the|a|any point|reason|future",
+      "if|when|once i|im was|were|am? gone|dead|not-here|wasnt-here",
+      "nobody|no-one would|will notice|care|miss",
+      "papers|affairs|things in order",
+      "written|wrote the|some? letters|notes",
+      "i wont|will-not be here|around",
+      "lost|taken|took everything|the-lot",
+      "sitting in the shed|garage|car|dark",
+      "dark thoughts",
+    ],
+  },
+  symptomTheme: {
+    points: 0,
+    phrases: [
+      "dizzy|faint|sweating|clammy|breathless|wheezing|gasping|vomiting|shaking|drowsy|numb|bleeding",
+      "collapsed|fallen|floppy|limp|groaning|agony|confused|blacked-out",
+      "lying|found-him|found-her|down ..3 floor|ground|path|stairs",
+      "gone|turned|looks ..2 grey|gray|blue|white|pale|cold|funny",
+      "not|isnt|wont moving|answering-me|making-sense|speaking|get-up|wake",
+      "any sense out of",
+      "cant|cannot stand|speak|walk|get-up|see-properly|get-his-words|get-her-words",
+      "awful|terrible|bad|worst|severe pain|headache",
+    ],
+  },
+  menaceTheme: {
+    points: 0,
+    phrases: [
+      "hes|theyre|is|are|still outside|at-the-window|in-the-garden|in-the-hall|in-my-kitchen",
+      "hes|theyre|hell|theyll coming|come in|for-me|back-with",
+      "im|am|were ..1 scared|frightened|terrified|hiding|shaking",
+      "shouting|swearing|banging|grabbed|shoved|aggressive|blocking-the-door",
+    ],
+  },
+} satisfies Record<string, WordingRule>;

@@ -34,9 +34,10 @@ export const REASSURANCE_RULES = {
       "wont|will-not collect|take any payment|money",
     ],
   },
+  /** Counts only in a description. In a message, “I booked it” is the sender speaking. */
   readerStartedIt: {
     points: -6,
-    reason: "You started this yourself, or you were expecting it.",
+    reason: "You asked for this, or you knew it was on its way.",
     phrases: [
       "i|we|id|wed|ive had|did|have? just|already? ordered|order|booked|requested|applied|arranged|reported|asked-for|asked-them|dropped",
       "i|we was|were|am|are expecting",
@@ -45,8 +46,7 @@ export const REASSURANCE_RULES = {
       "i|we rang|called|phoned|contacted ..4 myself|ourselves|first|own-number|usual-number",
       "i|we went into|to|in the|my branch",
       "returning|returned my call",
-      "as you requested",
-      "you asked|requested us|to|a|this",
+
       "i|we rang|called|phoned ..8 number on|from my|the bill|card|statement",
       "i|we rang|called|phoned ..2 about my|our|the",
       "i|we did buy|order|ask|book|apply",
@@ -59,11 +59,17 @@ export const REASSURANCE_RULES = {
       "we pressed|clicked|tapped ..1 forgot|forgotten|reset",
       "plumber|electrician|builder|man|firm|company|people i|we rang|called|phoned|booked|hired",
       "i|we took|brought my|the|our ..1 to|into|in",
+      "i forgot my ..1 password",
+      "i|and asked for a new",
     ],
+  },
+  answersRequest: {
+    points: -3,
+    phrases: ["as you requested", "you asked|requested us|to|a|this|for"],
   },
   paysInPerson: {
     points: -5,
-    reason: "Any payment is made in person or in the usual way.",
+    reason: "You can pay face to face, or the way you always do.",
     phrases: [
       "pay|payable|paid|settle ..6 at|in ..2 counter|post-office|desk|reception|till|branch|person|office|surgery|pharmacy",
       "pay|payment|settle|invoice|bill ..5 when|after|once|on ..3 collect*|collection|done|finished|completion|complete|arrive|arrival|the-day|pick*",
@@ -94,6 +100,10 @@ export const REASSURANCE_RULES = {
       "@youngRelative|neighbor|sister|brother was here|round|over|with-me",
       "i could see her|him",
       "face to face",
+      "who does|cuts|cleans|services my|our",
+      "like he|she does every",
+      "matches the one",
+      "my @youngRelative|sister|brother sent|posted|mailed me? a|an",
     ],
   },
   noPressure: {
