@@ -5,6 +5,7 @@ import type { AnalysisItem } from "./analysisItem";
 import { buildResult } from "./buildResult";
 import { extractSignals } from "./extractSignals";
 import { decodeQrCodes } from "./images/decodeQrCodes";
+import { flattenImage } from "./images/flattenImage";
 import { requestModelOutput } from "./model/requestModelOutput";
 import type { VerdictModel } from "./model/verdictModel";
 
@@ -19,7 +20,7 @@ export async function analyzeItem(
 ): Promise<AnalysisResult> {
   abortSignal.throwIfAborted();
 
-  const item = await addQrCodeContents(submittedItem, abortSignal);
+  const item = await processImage(submittedItem, abortSignal);
   const report = extractSignals(item);
   const output = await requestModelOutput(model, { item, report }, abortSignal);
 
@@ -29,12 +30,10 @@ export async function analyzeItem(
   return buildResult(item, report, output);
 }
 
-async function addQrCodeContents(
-  item: AnalysisItem,
-  abortSignal: AbortSignal,
-): Promise<AnalysisItem> {
+async function processImage(item: AnalysisItem, abortSignal: AbortSignal): Promise<AnalysisItem> {
   if (item.image === null) {
     return item;
   }
-  return { ...item, qrCodeContents: await decodeQrCodes(item.image, abortSignal) };
+  const qrCodeContents = await decodeQrCodes(item.image, abortSignal);
+  return { ...item, qrCodeContents, image: await flattenImage(item.image) };
 }
