@@ -24,8 +24,8 @@ describe("createRuleBasedModel", () => {
     expect(output).toMatchObject({ verdict: "scam", isReadable: true });
   });
 
-  it("cannot read an image with no text", async () => {
-    expect(await requestOutput(" \n", { inputType: "photo" })).toMatchObject({ isReadable: false });
+  it.each(["", "9:41 ~~ |l1 rn"])("cannot read an image whose text is “%s”", async (text) => {
+    expect(await requestOutput(text, { inputType: "photo" })).toMatchObject({ isReadable: false });
   });
 
   it("can read an image with only a QR code", async () => {

@@ -1,6 +1,6 @@
 import { eld } from "eld/extrasmall";
 
-import type { AnalysisItem, Assessment } from "../../../server/src/analysis/analysisItem";
+import type { Assessment } from "../../../server/src/analysis/analysisItem";
 import { buildRuleBasedResult } from "../../../server/src/analysis/explanation/buildRuleBasedResult";
 import { isCommonWord } from "../../../server/src/analysis/links/dictionary";
 import { isRecognizedText } from "../../../server/src/analysis/messages/findItemLinks";
@@ -25,6 +25,8 @@ const WORD = /^\p{P}{0,3}([\p{L}\p{M}]{2,})\p{P}{0,3}$/u;
 const LATIN_LETTER = /\p{Script=Latin}/gu;
 const OTHER_LETTER = /[^\P{L}\p{Script=Latin}]/gu;
 const MIN_WORD_COUNT = 3;
+const READABLE_WORD = /[\p{L}\p{M}]{3,}/gu;
+const MIN_READABLE_LETTER_COUNT = 5;
 
 /**
  * Slang and names mislead both the detector and the dictionary, so text is in another language
@@ -68,20 +70,22 @@ function assessItem({ item, report }: VerdictInput): Assessment {
     : assessment;
 }
 
-/** The rules cannot see, so they can read an image only through its text or its QR codes. */
-function isReadable({ text, qrCodeContents }: AnalysisItem): boolean {
-  return /[\p{L}\p{N}]/u.test(text) || qrCodeContents.length > 0;
+/** The rules cannot see, so an image needs a QR code, a link, or words beyond a clock and noise. */
+function isReadable({ item, report }: VerdictInput): boolean {
+  const letterCount = item.text.match(READABLE_WORD)?.join("").length ?? 0;
+  return (
+    !isRecognizedText(item) ||
+    item.qrCodeContents.length > 0 ||
+    report.links.length > 0 ||
+    letterCount >= MIN_READABLE_LETTER_COUNT
+  );
 }
 
 /** Returns a model that answers from the rules alone, so that checks work without an API key. */
 export function createRuleBasedModel(): VerdictModel {
   return {
     async requestVerdict(input) {
-      const { item } = input;
-      return JSON.stringify({
-        ...assessItem(input),
-        isReadable: !isRecognizedText(item) || isReadable(item),
-      });
+      return JSON.stringify({ ...assessItem(input), isReadable: isReadable(input) });
     },
   };
 }

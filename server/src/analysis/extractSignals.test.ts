@@ -108,6 +108,12 @@ describe("links", () => {
     expect(report.foundTypes).toContain("paymentQrCode");
   });
 
+  it("reads the wording inside a QR code", () => {
+    const report = createReport("", { inputType: "photo", qrCodeContents: ["You have won a car"] });
+
+    expect(report.foundTypes).toContain("prize");
+  });
+
   it("counts a pasted official link in the item's favour", () => {
     expect(createReport("Sign in at paypal.com").foundTypes).toContain("officialLinksOnly");
   });
@@ -137,7 +143,7 @@ describe("isEmergency", () => {
     "I don't want to live",
     "my wife is not breathing",
     "someone is breaking into my house",
-    "he's dizzy and sweating",
+    "he's dizzy, sweating too",
   ])("is true for “%s”", (text) => {
     expect(createReport(text).isEmergency).toBe(true);
   });

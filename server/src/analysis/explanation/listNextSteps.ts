@@ -46,10 +46,7 @@ function listRecoverySteps(report: SignalReport, locale: string): string[] {
 function listUnsafeActions(report: SignalReport): string[] {
   const isTappable = report.channel !== "letter" && report.links[0]?.summary.source !== "qr_code";
   const actions: [string, SignalType[]][] = [
-    [
-      isTappable ? "tap the link" : "open the link",
-      [...SIGNAL_GROUPS.link, "bareLink", "senderNamedLink"],
-    ],
+    [isTappable ? "tap the link" : "open the link", [...SIGNAL_GROUPS.link, "senderNamedLink"]],
     ["open the file", ["attachmentPrompt", "appFile"]],
     ["call the number", ["callRequest"]],
     ["pay", [...SIGNAL_GROUPS.payment, "instantPayment", "cardCodeTheme"]],
@@ -75,8 +72,9 @@ function getStopStep(report: SignalReport, verdict: Verdict): string {
     return "Don’t let them in, pay them or hand anything over";
   }
 
+  const actions = report.channel === "link" ? ["open the link"] : listUnsafeActions(report);
   const condition = verdict === "scam" ? "" : " until you have checked";
-  return `Don’t ${actionFormatter.format(listUnsafeActions(report))}${condition}`;
+  return `Don’t ${actionFormatter.format(actions)}${condition}`;
 }
 
 function listScriptSteps({ scriptName, senderName }: SignalReport, locale: string): string[] {

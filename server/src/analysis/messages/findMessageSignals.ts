@@ -1,6 +1,7 @@
 import type { Brand } from "../../data/brands/index";
 import type { SignalType } from "../../data/messages/signalRules";
 import type { AnalysisItem } from "../analysisItem";
+import { findLinks } from "../links/findLinks";
 import type { Signal } from "../signalReport";
 import { findAddressSignals } from "./findAddressSignals";
 import { BRAND_WORDS, findClaimedSender } from "./findClaimedSender";
@@ -41,6 +42,16 @@ function findHiddenLinks(wordingSignals: Signal[], links: ItemLink[]): Signal[] 
     .map(({ range }) => ({ type: "hiddenLink", range }));
 }
 
+/** A QR code can hold a message of its own. Its words have no offsets in the item's text. */
+function findQrCodeSignals(content: string): Signal[] {
+  const entities = findEntities(
+    content,
+    findLinks(content).map(({ range }) => range),
+  );
+  const signals = findWordingSignals(content, tokenizeText(content, entities, LEXICON));
+  return signals.map(({ type }) => ({ type, range: null }));
+}
+
 /** Returns every signal in item, harmless ones included, and the organisation it claims to be from. */
 export function findMessageSignals(
   item: AnalysisItem,
@@ -61,6 +72,7 @@ export function findMessageSignals(
     ...(isBareLink ? [{ type: "bareLink" as const, range: null }] : []),
     ...(item.inputType === "describe" ? [{ type: "described" as const, range: null }] : []),
     ...wordingSignals,
+    ...item.qrCodeContents.flatMap(findQrCodeSignals),
     ...getSenderSignals(sender),
     ...findLinkSignals(item.text, tokens, links, sender),
     ...findHiddenLinks(wordingSignals, links),

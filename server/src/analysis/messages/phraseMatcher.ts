@@ -25,6 +25,8 @@ type Position = { token: Token; spans: { label: string; endIndex: number }[] };
 /** A number, or the masked number of a card or an account: "XX1234". */
 const NUMBER = /^x*\d+$/;
 
+const NO_PHRASES: Phrase[] = [];
+
 function getLabels(phrases: Phrase[]): string[] {
   const labelSets = phrases.flatMap(({ slots, notBefore }) => [
     notBefore,
@@ -100,7 +102,7 @@ function matchPhrases(
   const matches: PhraseMatch[] = [];
   positions.forEach(({ spans }, startIndex) => {
     for (const span of spans) {
-      for (const phrase of phrasesByFirstLabel.get(span.label) ?? []) {
+      for (const phrase of phrasesByFirstLabel.get(span.label) ?? NO_PHRASES) {
         const endIndex = matchSlots(positions, phrase.slots, 1, span.endIndex);
         if (endIndex !== null && !isExcluded(positions, phrase, startIndex, endIndex)) {
           matches.push({ name: phrase.name, startIndex, endIndex });

@@ -15,6 +15,7 @@ type Score = {
 /** Scammers copy reassuring wording, so it counts for nothing beside a signal this strong. */
 const DECISIVE_POINTS = 7;
 const MAX_REASSURANCE_POINTS = 14;
+const MIXED_EVIDENCE_POINTS = 3;
 /** A signal that is part of the item's script is listed before a stray one of similar strength. */
 const SCRIPT_RANK_POINTS = 2;
 const WRONG_ADDRESS_TYPES = new Set<SignalType>(SIGNAL_GROUPS.wrongAddress);
@@ -64,7 +65,10 @@ export function scoreSignals(foundTypes: SignalType[], wordingPoints: number): S
   // A particular script explains an item better than a general one, even with fewer points.
   const particularScript = matches.find(({ scriptName }) => !(scriptName in GENERAL_SCRIPTS));
   const script = particularScript ?? matches[0];
-  const canBeScam = hasDecisiveType || particularScript !== undefined;
+  // Mixed or vague evidence stops at Suspicious.
+  const canBeScam =
+    hasDecisiveType ||
+    (particularScript !== undefined && sumPoints(reassuringTypes) > -MIXED_EVIDENCE_POINTS);
 
   return {
     points: canBeScam ? points : Math.min(points, MAX_SUSPICIOUS_POINTS),

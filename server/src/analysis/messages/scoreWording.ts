@@ -67,8 +67,8 @@ const MAX_POINTS_WITHOUT_STAKE = 5;
 const MIN_POINTS = -6;
 /** Rules also match by chance in a long text, so ordinary wording can outweigh more of them. */
 const MIN_POINTS_IN_LONG_TEXT = -25;
-/** A chat shorter than this says too little for its score to count in full. */
-const FULL_WEIGHT_TOKEN_COUNT = 25;
+/** A text shorter than this says too little for its score to count in full. */
+const FULL_WEIGHT_TOKEN_COUNTS = { bulk: 12, story: 25 };
 
 export function extractWordingFeatures({ tokens, foundTypes }: Wording): FeatureGroups {
   const words = tokens.map(({ word }) => (/\d/.test(word) ? "#number" : word));
@@ -85,7 +85,10 @@ function computeMixedLogOdds(wording: Wording, { bulk, story }: WordingClassifie
     inputType !== "describe" && (isLongText(tokens) || hasAnyType(wording, ROUTE_TYPES));
 
   const bulkShare = (inputType === "text" ? 0.5 : 0) + (isBulkLike ? 0.4 : 0);
-  const weight = isBulkLike ? 1 : Math.min(1, tokens.length / FULL_WEIGHT_TOKEN_COUNT);
+  const weight = Math.min(
+    1,
+    tokens.length / FULL_WEIGHT_TOKEN_COUNTS[isBulkLike ? "bulk" : "story"],
+  );
   return (
     weight *
     (bulkShare * computeLogOdds(bulk, vector) + (1 - bulkShare) * computeLogOdds(story, vector))

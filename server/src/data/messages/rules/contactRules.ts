@@ -56,7 +56,7 @@ export const CONTACT_RULES = {
   /** The wording classifiers give its points; see scoreWording.ts. */
   scamWording: { points: 0, redFlag: "{Its wording|The story} is very like scams that we know" },
   premiumNumber: { points: 8, redFlag: "The phone number charges a high rate to call" },
-  paymentQrCode: { points: 4, redFlag: "The QR code sends money to someone we can’t confirm" },
+  paymentQrCode: { points: 6, redFlag: "The QR code sends money to someone we can’t confirm" },
   disguisedWord: {
     points: 4,
     redFlag: "It spells words oddly to slip past spam filters",

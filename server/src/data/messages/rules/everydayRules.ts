@@ -90,6 +90,7 @@ export const EVERYDAY_RULES = {
       "sale|discount|coupon|promo|cashback|deals|offers|special-offer",
       "shop|order|buy|recharge|book now",
       "offer expires|ends",
+      "stand a chance",
     ],
   },
   recipe: {

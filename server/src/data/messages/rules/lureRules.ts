@@ -9,7 +9,7 @@ export const LURE_RULES = {
       "you|youve|i|ive|id|weve have|had|just|are? won",
       "number|email|address|ticket|name|entry ..3 won|drawn",
       "you|youre|im|i ..4 winner|finalist",
-      "lucky|guaranteed|grand|confirmed winner|winners|prize|customer|visitor|shopper",
+      "lucky|guaranteed|grand|confirmed winner|prize|customer|visitor|shopper",
       "you|youve|youre|number|ive|i ..4 selected|chosen|picked ..4 receive|win|prize|reward|gift|free|award|winner|cash|@amount",
       "you|youve|youre|your|number ..3 awarded",
       "claim|collect|release|redeem ..3 prize|prizes|winnings|award|jackpot",

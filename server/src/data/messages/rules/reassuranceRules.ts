@@ -134,6 +134,7 @@ export const REASSURANCE_RULES = {
       "card|account|visa|mastercard ..1 ending|ends in|with? #number",
       "card|account no|number? #masked",
       "on ..3 card #number at|on|for",
+      "avl|avbl|available|avail bal|balance|limit|lmt",
     ],
   },
   securityAdvice: {

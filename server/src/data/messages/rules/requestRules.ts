@@ -127,6 +127,7 @@ export const REQUEST_RULES = {
       "man|technician|lady|woman|guy ..1 into|onto|on|in my computer|laptop|pc|ipad|tablet",
       "sign|log into|in-to|on-to my bank|banking while",
       "@request get|go|log on|onto|into|in my computer|laptop|pc|ipad|tablet",
+      "i|ive|we let|allowed a|the|this|some ..4 into|onto|on|access my|our|the computer|laptop|pc|ipad|tablet|phone",
     ],
   },
   installRequest: {

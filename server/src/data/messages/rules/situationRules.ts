@@ -52,6 +52,7 @@ export const EXPOSURE_RULES = {
       "i|ive|we have? installed|downloaded ..4 app|program|software|anydesk|any-desk|teamviewer|team-viewer|it|thing",
       "he|she|they was|were|got|is|are on|in|into|onto my|the computer|laptop|pc|ipad|tablet",
       "mouse|cursor|pointer|arrow ..2 moving|moved",
+      "i|ive|we let|allowed a|the|this|some ..4 into|onto|on|access my|our|the computer|laptop|pc|ipad|tablet|phone",
     ],
   },
   paidEarlierInChat: {

@@ -17,5 +17,5 @@ const SCRIPTS = {
 
 export type ScamScriptName = keyof typeof SCRIPTS;
 
-/** Of two scripts that match with equal points, the earlier one is chosen. */
+/** Of two scripts that fit an item equally well, the earlier one is chosen. */
 export const SCAM_SCRIPTS: Record<ScamScriptName, ScamScript> = SCRIPTS;
