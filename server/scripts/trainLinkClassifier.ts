@@ -1,4 +1,5 @@
 import { writeFileSync } from "node:fs";
+import { parseArgs } from "node:util";
 
 import { readLinkCorpus } from "./training/linkCorpus";
 import {
@@ -13,9 +14,9 @@ import { quantizeWeights } from "./training/logisticRegression";
 const WEIGHT_STEP = 0.01;
 const OUTPUT_FILE = new URL("../src/data/links/linkWeights.json", import.meta.url);
 
-const [corpusDirectory] = process.argv.slice(2);
+const corpusDirectory = parseArgs({ options: { corpus: { type: "string" } } }).values.corpus;
 if (corpusDirectory === undefined) {
-  throw new Error("Usage: tsx server/scripts/trainLinkClassifier.ts <corpusDirectory>");
+  throw new Error("Usage: npm run train:links -- --corpus <directory>");
 }
 
 const examples = createLinkExamples(readLinkCorpus(corpusDirectory, "train"));

@@ -1,4 +1,4 @@
-/** Usage: npx tsx server/scripts/trainMessageClassifier.ts --corpus <directory> */
+/** Usage: npm run train:messages -- --corpus <directory> */
 import { writeFileSync } from "node:fs";
 import { parseArgs } from "node:util";
 

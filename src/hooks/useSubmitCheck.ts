@@ -11,7 +11,7 @@ import { useCheckHistory } from "./useCheckHistory";
 import { useRegion } from "./useRegion";
 import { useServices } from "./useServices";
 
-export type CheckOutcome =
+type CheckOutcome =
   { status: "done"; isSaved: boolean } | { status: "failed" | "quotaExceeded" | "notChecked" };
 
 type SubmitCheck = (submission: Submission, cancelSignal: AbortSignal) => Promise<CheckOutcome>;

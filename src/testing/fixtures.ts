@@ -8,7 +8,7 @@ export const NOW = new Date(2027, 0, 8, 12);
 
 export const SCAM_TEXT = "Your parcel is held, pay 1.99 at bit.ly/xyz within 2 hours";
 
-export const SCAM_RESULT: AnalysisResult = {
+const SCAM_RESULT: AnalysisResult = {
   verdict: "scam",
   confidence: 94,
   explanation: "This pretends to be about a parcel.",

@@ -7,26 +7,20 @@ import { evaluateLinks } from "../../../server/scripts/evaluation/links";
 import { evaluateMessages } from "../../../server/scripts/evaluation/messages";
 import type { AnalysisItem } from "../../../server/src/analysis/analysisItem";
 import { analyzeItem } from "../../../server/src/analysis/analyzeItem";
-import { createChatCompletionsModel } from "../../../server/src/analysis/model/chatCompletionsModel";
 import { parseAnalysisItem } from "../../../server/src/analysis/parseAnalysisItem";
-import { parseModelConfig } from "../../../server/src/config";
 import { loadDevelopmentEnvironment } from "./environment";
-import { createRuleBasedModel } from "./ruleBasedModel";
+import { selectModel } from "./selectModel";
 
 const { values } = parseArgs({ options: { corpus: { type: "string" } } });
 const corpusDirectory = values.corpus ?? null;
 
-const environment = loadDevelopmentEnvironment();
-const modelConfig =
-  environment.MODEL_BASE_URL || environment.MODEL_NAME ? parseModelConfig(environment) : null;
-const model =
-  modelConfig === null ? createRuleBasedModel() : createChatCompletionsModel(modelConfig);
+const { model, modelDescription } = selectModel(loadDevelopmentEnvironment());
 
 function analyzeWithModel(item: AnalysisItem): Promise<AnalysisResult> {
   return analyzeItem(item, model, new AbortController().signal);
 }
 
-console.log(`Model: ${modelConfig?.modelName ?? "rule-based"}`);
+console.log(`Model: ${modelDescription}`);
 await evaluateMessages(analyzeWithModel, corpusDirectory);
 await evaluateLinks({
   checkItem: async (input) =>

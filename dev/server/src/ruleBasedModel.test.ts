@@ -47,6 +47,14 @@ describe("createRuleBasedModel", () => {
     });
   });
 
+  it("keeps the red flag of a link in another language", async () => {
+    const output = await requestOutput("Mira las fotos de la fiesta de mi madre en bit.ly/xyz");
+
+    expect(output).toMatchObject({
+      redFlags: expect.arrayContaining(["The short link hides where it leads"]),
+    });
+  });
+
   it.each(["ok", "lol c u l8r m8", "gonna b late soz", "Kia ora Hemi, see you at the marae"])(
     "reads “%s” as English",
     async (text) => {

@@ -2,6 +2,7 @@ import { eld } from "eld/extrasmall";
 
 import type { Assessment } from "../../../server/src/analysis/analysisItem";
 import { buildRuleBasedResult } from "../../../server/src/analysis/explanation/buildRuleBasedResult";
+import { describeLinkSignals } from "../../../server/src/analysis/links/describeLinkSignals";
 import { isCommonWord } from "../../../server/src/analysis/links/dictionary";
 import { isRecognizedText } from "../../../server/src/analysis/messages/findItemLinks";
 import type { VerdictInput, VerdictModel } from "../../../server/src/analysis/model/verdictModel";
@@ -65,9 +66,18 @@ function assessItem({ item, report }: VerdictInput): Assessment {
   const assessment = buildRuleBasedResult(item, report);
   // A link is judged alike in any language, and it can prove a scam by itself.
   const isDecided = assessment.verdict === "scam" || report.channel === "link";
-  return !isDecided && isOtherLanguage(item.text)
-    ? { ...assessment, ...OTHER_LANGUAGE_RESULT }
-    : assessment;
+  if (isDecided || !isOtherLanguage(item.text)) {
+    return assessment;
+  }
+
+  const linkRedFlags = report.links
+    .filter(({ verdict }) => verdict !== "legit")
+    .flatMap(describeLinkSignals);
+  return {
+    ...assessment,
+    ...OTHER_LANGUAGE_RESULT,
+    redFlags: [...linkRedFlags, ...OTHER_LANGUAGE_RESULT.redFlags],
+  };
 }
 
 /** The rules cannot see, so an image needs a QR code, a link, or words beyond a clock and noise. */

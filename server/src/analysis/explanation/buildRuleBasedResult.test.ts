@@ -37,6 +37,14 @@ describe("a flagged result", () => {
     expect(redFlags[0]).toBe("It asks for a code that was sent to you");
   });
 
+  it("explains an unrequested code that comes with a number to call", () => {
+    const { explanation } = assessText(
+      "Kraken: your code is 551200. If this was not you call 1-888-555-0142",
+    );
+
+    expect(explanation).toMatch(/^This gives you a code, and a number to call/);
+  });
+
   it("tells someone on a call to hang up", () => {
     expect(assessText(BANK_CALL, { inputType: "describe" }).nextSteps[0]).toMatch(/^Hang up/);
   });
@@ -79,6 +87,18 @@ describe("a Legit result", () => {
     expect(explanation).toBe(
       "This looks like a normal one-time code. It doesn’t ask you to send the code to anyone. We found nothing suspicious.",
     );
+  });
+
+  it("does not vouch for a phone number", () => {
+    const { nextSteps } = assessText("Your eye test is on Friday. To rebook, ring 0113 496 0228");
+
+    expect(nextSteps.join()).toContain("We can’t confirm the phone number");
+  });
+
+  it("is given to an official visitor who asked for nothing", () => {
+    const text = "a woman came to read the water meter and showed her badge";
+
+    expect(assessText(text, { inputType: "describe" }).verdict).toBe("legit");
   });
 
   it("does not vouch for a link read from a picture", () => {

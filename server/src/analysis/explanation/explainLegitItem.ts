@@ -61,6 +61,13 @@ function listLinkSteps(report: SignalReport): string[] {
     : [];
 }
 
+/** A scam can copy a genuine message word for word, and change only its phone number. */
+function listPhoneSteps(report: SignalReport): string[] {
+  return hasAnyType(report, ["phoneNumber"])
+    ? ["We can’t confirm the phone number in it. If you need to call, use one you already have"]
+    : [];
+}
+
 /** Says what the item seems to be, why it passed, and that nothing suspicious was found. */
 export function explainLegitItem(item: AnalysisItem, report: SignalReport): LegitExplanation {
   if (report.isEmergency) {
@@ -79,6 +86,7 @@ export function explainLegitItem(item: AnalysisItem, report: SignalReport): Legi
     nextSteps: [
       kind?.step ?? "No need to do anything special",
       ...listLinkSteps(report),
+      ...listPhoneSteps(report),
       kind?.laterStep ?? "If anyone later rushes you for money or a code, check again",
     ],
   };

@@ -141,6 +141,7 @@ export const SENDER_RULES = {
       "came-by|came-round|came-around|called-round|called-in|stopped-by|turned-up ..2 offering|saying|selling|asking|and-said",
       "in your neighborhood|area|street today|this-week",
       "selling ..3 from a van|truck",
+      "came ..1 to read|check|inspect|fix|repair|fit|install ..3 meter|boiler|roof|drains|alarm",
     ],
   },
   unexpectedContact: {

@@ -159,7 +159,6 @@ export const BILLING_SCRIPTS = {
         requires: "@organization @details unexpectedContact|replyRequest|freeEmailAddress|byCall",
       },
       { points: 4, requires: "attachmentPrompt @link|verifyRequest" },
-      { points: 3, requires: "secretRequest" },
       { points: 9, requires: "disownPrompt unverifiedLink" },
       { points: 0, requires: "accountProblem|mailboxProblem|verifyRequest" },
     ],

@@ -139,6 +139,20 @@ export const BUSINESS_SCRIPTS = {
       "If it seems to be someone you know, call them on the number you already have",
     ],
   },
+  codeCallback: {
+    scamType: "account_phishing",
+    combinations: [
+      {
+        points: 8,
+        requires: "codeDelivery disownPrompt callRequest phoneNumber",
+        unless: "bank|accountReference",
+      },
+    ],
+    claim: "This gives you a code, and a number to call if you didn’t ask for it.",
+    trick: "Scammers send these so that you will phone them in a panic.",
+    reason: "A real problem would show when you open your account yourself.",
+    steps: ["{accountStep}"],
+  },
   techSupport: {
     scamType: "tech_support",
     combinations: [

@@ -33,6 +33,21 @@ export const GENERAL_SCRIPTS = {
       "Already shared them? Call the company on the card right away",
     ],
   },
+  secretDemand: {
+    scamType: "other",
+    combinations: [
+      {
+        points: 9,
+        requires: "described|retelling secretRequest contactTheme",
+        unless: "scamWarning",
+      },
+      { points: 3, requires: "secretRequest" },
+    ],
+    claim: "Someone has asked for something that only you should know.",
+    trick: "It would let them into your account.",
+    reason: "No real company or official asks for that.",
+    steps: ["Already told them? Change it now, and tell the company"],
+  },
   pastScam: {
     scamType: "other",
     combinations: [{ points: 10, requires: "described|retelling reportedLoss" }],

@@ -198,7 +198,8 @@ export const PERSONAL_SCRIPTS = {
       { points: 10, requires: "homeRepair tradeTheme|doorstepCaller hardSellTheme|urgency" },
       {
         points: 10,
-        requires: "described doorstepCaller @organization|officialTheme",
+        requires:
+          "described doorstepCaller @organization|officialTheme unexpectedContact|claimTheme|moneyTheme|entryRequest|ownDetailsTheme",
         unless: "parcel",
       },
       { points: 8, requires: "described entryRequest" },
