@@ -22,7 +22,12 @@ export function findLinks(text: string): FoundLink[] {
     start: match.index,
   }));
 
-  return groupWrappedTokens(tokens, restoredText).flatMap((group) => {
+  // A link has a dot or a scheme, and skipping the other words early saves most of the time.
+  const candidateGroups = groupWrappedTokens(tokens, restoredText).filter((group) =>
+    group.some((token) => /[.:]/.test(token.text)),
+  );
+
+  return candidateGroups.flatMap((group) => {
     const offsets = group.flatMap((token) =>
       sourceOffsets.slice(token.start, token.start + token.text.length),
     );
