@@ -16,5 +16,5 @@ export const errorCodeSchema = z.enum([
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
-export const errorResponseSchema = z.object({ errorCode: errorCodeSchema, message: z.string() });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+export const errorBodySchema = z.object({ errorCode: errorCodeSchema, message: z.string() });
+export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -1,11 +1,11 @@
 import { test as baseTest, expect } from "@playwright/test";
 
-import { AppDriver, type DeviceOptions } from "./appDriver";
+import { AppDriver, DEFAULT_DEVICE, type DeviceOptions } from "./appDriver";
 
 export const test = baseTest.extend<DeviceOptions & { app: AppDriver }>({
-  textScale: ["large", { option: true }],
-  fontScale: [1, { option: true }],
-  safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
+  textScale: [DEFAULT_DEVICE.textScale, { option: true }],
+  fontScale: [DEFAULT_DEVICE.fontScale, { option: true }],
+  safeAreaInsets: [DEFAULT_DEVICE.safeAreaInsets, { option: true }],
 
   app: async ({ page, textScale, fontScale, safeAreaInsets }, provideFixture) => {
     const uncaughtErrors: Error[] = [];

@@ -1,4 +1,4 @@
 /** Returns the code of a system error (ECONNREFUSED) or of a PostgreSQL error (28P01). */
-export function getErrorCode(error: Error): string | undefined {
+export function readCodeProperty(error: Error): string | undefined {
   return "code" in error && typeof error.code === "string" ? error.code : undefined;
 }

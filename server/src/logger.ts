@@ -2,7 +2,7 @@ import type { Writable } from "node:stream";
 
 import winston, { type Logger } from "winston";
 
-import { getErrorCode } from "./errorCode";
+import { readCodeProperty } from "./errorCode";
 
 type ErrorSummary = { errorName: string; code?: string; stackFrames?: string[] };
 
@@ -24,7 +24,7 @@ export function summarizeError(error: unknown): ErrorSummary {
   const stackLines = (error.stack ?? "").split("\n").slice(messageLineCount);
   return {
     errorName: error.constructor.name,
-    code: getErrorCode(error),
+    code: readCodeProperty(error),
     stackFrames: stackLines.map((line) => line.trim()).filter((line) => line.startsWith("at ")),
   };
 }

@@ -69,7 +69,11 @@ export default function AppNavigator() {
               options={{ animation: selectAnimation("fade"), gestureEnabled: false }}
             />
             <Stack.Screen name="Result" component={ResultScreen} />
-            <Stack.Screen name="FailedCheck" component={FailedCheckScreen} />
+            <Stack.Screen
+              name="FailedCheck"
+              component={FailedCheckScreen}
+              getId={({ params }) => params.checkId}
+            />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen
               name="Paywall"

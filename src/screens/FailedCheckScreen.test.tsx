@@ -65,6 +65,27 @@ describe("FailedCheckScreen", () => {
     expect(getButton("Add the picture again")).toBeOnTheScreen();
   });
 
+  it("offers Retry when the replacement picture fails too", async () => {
+    const services = createFakeServices();
+    services.apiClient.analyzeItem.mockRejectedValue(new ApiError("timeout"));
+    await renderApp(services, [createFailedCheck({ inputType: "screenshot" })]);
+    await pressButtons("History", /Not checked/, "Retry");
+
+    await pressButtons("Add the picture again", "Check");
+
+    expect(getButton("Retry")).toBeOnTheScreen();
+  });
+
+  it("returns to History in one step after Retry fails again", async () => {
+    const services = createFakeServices();
+    services.apiClient.analyzeItem.mockRejectedValue(new ApiError("timeout"));
+    await renderApp(services, [createFailedCheck()]);
+
+    await pressButtons("History", /Not checked/, "Retry", "Back");
+
+    expect(getButton("Delete all")).toBeOnTheScreen();
+  });
+
   it("deletes the failed record", async () => {
     await renderApp(createFakeServices(), [createFailedCheck()]);
 

@@ -1,7 +1,7 @@
 import {
   analysisResponseSchema,
   entitlementSchema,
-  errorResponseSchema,
+  errorBodySchema,
   quotaSchema,
   type AnalysisRequest,
   type AnalysisResponse,
@@ -99,7 +99,5 @@ function classifyError(error: unknown): ApiErrorCode {
     return "offline";
   }
   // A proxy in front of the API answers with a body of its own.
-  return (
-    errorResponseSchema.safeParse(error.response.data).data?.errorCode ?? "service_unavailable"
-  );
+  return errorBodySchema.safeParse(error.response.data).data?.errorCode ?? "service_unavailable";
 }

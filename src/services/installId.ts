@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 
 import type { SecureStorage } from "./secureStorage";
 
-const STORAGE_KEY = "installId";
+const INSTALL_ID_KEY = "installId";
 
 /**
  * Returns a getter whose concurrent calls share one read of storage. An id is created only after
@@ -21,12 +21,12 @@ export function createInstallIdGetter(storage: SecureStorage): () => Promise<str
 }
 
 async function readOrCreateInstallId(storage: SecureStorage): Promise<string> {
-  const storedInstallId = await storage.getItem(STORAGE_KEY);
+  const storedInstallId = await storage.getItem(INSTALL_ID_KEY);
   if (storedInstallId !== null) {
     return storedInstallId;
   }
 
   const installId = randomUUID();
-  await storage.setItem(STORAGE_KEY, installId);
+  await storage.setItem(INSTALL_ID_KEY, installId);
   return installId;
 }

@@ -1,4 +1,4 @@
-import type { ErrorResponse } from "@scamlight/contract";
+import type { ErrorBody } from "@scamlight/contract";
 import type { ErrorRequestHandler } from "express";
 import type { Logger } from "winston";
 import { z } from "zod";
@@ -28,7 +28,7 @@ export function createErrorMiddleware(logger: Logger): ErrorRequestHandler {
 
     const { statusCode, errorCode, message } = httpError;
     response.locals.errorCode = errorCode;
-    response.status(statusCode).json({ errorCode, message } satisfies ErrorResponse);
+    response.status(statusCode).json({ errorCode, message } satisfies ErrorBody);
   };
 }
 

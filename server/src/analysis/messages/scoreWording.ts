@@ -31,7 +31,7 @@ const UNLEARNED_TYPES: SignalType[] = [
 ];
 
 const ROUTE_TYPES: SignalType[] = [...SIGNAL_GROUPS.route, "phoneNumber"];
-const STAKE_TYPES: SignalType[] = [
+const ACTIONABLE_TYPES: SignalType[] = [
   ...ROUTE_TYPES,
   ...SIGNAL_GROUPS.payment,
   ...SIGNAL_GROUPS.details,
@@ -63,7 +63,7 @@ const POINTS_PER_LOG_ODDS = 4;
 /** Wording alone can give Suspicious, and never Scam. */
 const MAX_POINTS = 12;
 /** With nothing to pay, tell or contact, wording alone leaves the verdict Legit. */
-const MAX_POINTS_WITHOUT_STAKE = 5;
+const MAX_POINTS_WITHOUT_ACTION = 5;
 const MIN_POINTS = -6;
 /** Rules also match by chance in a long text, so ordinary wording can outweigh more of them. */
 const MIN_POINTS_IN_LONG_TEXT = -25;
@@ -99,8 +99,8 @@ function computeMixedLogOdds(wording: Wording, { bulk, story }: WordingClassifie
 export function scoreWording(wording: Wording, classifiers: WordingClassifiers): number {
   const points =
     POINTS_AT_EVEN_ODDS + POINTS_PER_LOG_ODDS * computeMixedLogOdds(wording, classifiers);
-  const hasStake = hasAnyType(wording, STAKE_TYPES);
-  const maxPoints = hasStake ? MAX_POINTS : MAX_POINTS_WITHOUT_STAKE;
+  const isActionable = hasAnyType(wording, ACTIONABLE_TYPES);
+  const maxPoints = isActionable ? MAX_POINTS : MAX_POINTS_WITHOUT_ACTION;
   const minPoints = isLongText(wording.tokens) ? MIN_POINTS_IN_LONG_TEXT : MIN_POINTS;
   return Math.min(maxPoints, Math.max(minPoints, points));
 }

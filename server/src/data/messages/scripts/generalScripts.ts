@@ -56,7 +56,7 @@ export const GENERAL_SCRIPTS = {
     reason: "Acting fast gives you the best chance to get money back.",
     steps: ["{bankStep}"],
   },
-  linkBait: {
+  linkPrompt: {
     scamType: "fake_website",
     combinations: [
       {
