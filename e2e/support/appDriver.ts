@@ -26,6 +26,11 @@ type LaunchOptions = {
 
 const SWIPE_STEP_COUNT = 10;
 
+const SCREEN_BACKGROUND_STYLES = {
+  light: "background-color: rgb(244, 246, 251)",
+  dark: "background-color: rgb(11, 18, 32)",
+};
+
 /** Uses the app in the browser preview as a person would. */
 export class AppDriver {
   readonly server = new DevServerClient();
@@ -193,8 +198,14 @@ export class AppDriver {
   }
 
   async setColorScheme(colorScheme: "light" | "dark"): Promise<void> {
-    await this.page.emulateMedia({ colorScheme });
-    await this.waitForPaint();
+    // react-native-web misses a change that arrives during a render, so it may need repeating.
+    await expect(async () => {
+      await this.page.emulateMedia({ colorScheme: colorScheme === "dark" ? "light" : "dark" });
+      await this.waitForPaint();
+      await this.page.emulateMedia({ colorScheme });
+      await this.waitForPaint();
+      expect(await this.page.content()).toContain(SCREEN_BACKGROUND_STYLES[colorScheme]);
+    }).toPass();
   }
 
   async waitForPaint(): Promise<void> {

@@ -1,3 +1,6 @@
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "../theme/tokens";
 import { useAppTheme } from "../theme/useAppTheme";
 import BulletList from "./BulletList";
 import Icon from "./Icon";
@@ -8,11 +11,17 @@ export default function CheckmarkList({ items }: CheckmarkListProps) {
   const { tints } = useAppTheme();
 
   return (
-    <BulletList
-      items={items}
-      renderBullet={() => (
-        <Icon isEssential name="checkmark-circle" color={tints.legit.textColor} size={26} />
-      )}
-    />
+    <View style={styles.list}>
+      <BulletList
+        items={items}
+        renderBullet={() => (
+          <Icon isEssential name="checkmark-circle" color={tints.legit.textColor} size={26} />
+        )}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingVertical: spacing.tiny },
+});

@@ -34,7 +34,7 @@ export default function DescribeInputScreen({ navigation }: ScreenProps<"Describ
       onSubmit={() => draft.submitText(text)}
     >
       <DraftActions draft={draft} canPaste={false} />
-      <Notice icon="mic" title={t("describe.dictationHint")} />
+      {text === "" && <Notice icon="mic" title={t("describe.dictationHint")} />}
       <View style={styles.liveCallNotice}>
         <Notice
           tone="suspicious"

@@ -36,6 +36,7 @@ export default function PaywallScreen({ navigation, route }: ScreenProps<"Paywal
   const offers = plans.status === "done" ? plans.value : [];
   const selectedOffer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
   const isBusy = operation !== undefined;
+  const isPurchaseOutstanding = message === "pending" || message === "unconfirmed";
 
   function continueToInput(): void {
     if (route.params === undefined) {
@@ -105,7 +106,7 @@ export default function PaywallScreen({ navigation, route }: ScreenProps<"Paywal
                 selectedOffer?.trialDayCount ? t("paywall.startTrial") : t("paywall.subscribe")
               }
               isDisabled={
-                selectedOffer === undefined || operation === "restore" || message === "unconfirmed"
+                selectedOffer === undefined || operation === "restore" || isPurchaseOutstanding
               }
               isBusy={operation === "purchase"}
               onPress={() => selectedOffer !== undefined && purchasePlan(selectedOffer)}

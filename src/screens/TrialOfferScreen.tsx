@@ -58,7 +58,8 @@ export default function TrialOfferScreen({ navigation }: ScreenProps<"TrialOffer
       pageIndex={2}
       title={t("onboarding.trial.title", { checkCount: FREE_CHECK_LIMIT })}
       illustration={<FreeChecksIllustration />}
-      illustrationHeightRatio={0.225}
+      // A notice takes its height from the illustration, so that the price stays in view.
+      illustrationHeightRatio={message === undefined ? 0.225 : 0.125}
       onSwipeBack={navigation.goBack}
       notice={message !== undefined && <PurchaseNotice message={message} />}
       footer={

@@ -94,7 +94,7 @@ export default function HistoryList({ checks }: HistoryListProps) {
           </ContentColumn>
         }
         ListEmptyComponent={
-          <ContentColumn>
+          <ContentColumn style={styles.noMatch}>
             <StatusMessage
               icon="search"
               title={t("history.noMatchTitle")}
@@ -114,5 +114,6 @@ export default function HistoryList({ checks }: HistoryListProps) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.medium, paddingBottom: spacing.tiny },
+  noMatch: { paddingTop: spacing.section },
   sectionHeading: { paddingBottom: spacing.medium, paddingTop: spacing.small },
 });
