@@ -143,7 +143,7 @@ export const BUSINESS_SCRIPTS = {
     scamType: "account_phishing",
     combinations: [
       {
-        points: 8,
+        points: 13,
         requires: "codeDelivery disownPrompt callRequest phoneNumber",
         unless: "bank|accountReference",
       },
