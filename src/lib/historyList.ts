@@ -16,7 +16,7 @@ export function filterChecks(checks: Check[], { query, verdict }: HistoryFilter)
 
   return checks
     .filter((check) => verdict === "all" || (check.status === "done" && check.verdict === verdict))
-    .filter((check) => queryWords.every((word) => getSearchText(check).includes(word)));
+    .filter((check) => queryWords.length === 0 || hasEveryWord(check, queryWords));
 }
 
 /** Inserts the section headings. checks must be sorted newest first. */
@@ -35,9 +35,10 @@ export function buildHistoryList(checks: Check[], now: Date): HistoryListItem[] 
   return items;
 }
 
-function getSearchText(check: Check): string {
+function hasEveryWord(check: Check, words: string[]): boolean {
   const explanation = check.status === "done" ? check.explanation : "";
-  return normalizeForSearch(`${check.snippet} ${explanation}`);
+  const searchText = normalizeForSearch(`${check.snippet} ${explanation}`);
+  return words.every((word) => searchText.includes(word));
 }
 
 /** Removes letter case, accents and apostrophes, which a phone keyboard types in several forms. */

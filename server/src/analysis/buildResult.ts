@@ -5,7 +5,7 @@ import { buildRuleBasedResult } from "./explanation/buildRuleBasedResult";
 import { buildEmergencyStep } from "./explanation/emergencyStep";
 import { getMostSevereVerdict } from "./messages/riskThresholds";
 import { removeUnsafeText } from "./model/guards/removeUnsafeText";
-import type { ModelOutput } from "./model/modelOutput";
+import { hasRequiredText, type ModelOutput } from "./model/modelOutput";
 import type { SignalReport } from "./signalReport";
 
 const MIN_LEGIT_CONFIDENCE = 60;
@@ -17,13 +17,7 @@ export function buildResult(
   output: ModelOutput,
 ): AnalysisResult {
   const verdict = selectVerdict(output, report.minimumVerdict);
-  const ruleBasedAssessment = buildRuleBasedResult(item, report, verdict);
-
-  // The model's text argues for its own verdict, so none of it fits a changed verdict.
-  const assessment =
-    verdict === output.verdict
-      ? fillEmptyFields(removeUnsafeText(output), ruleBasedAssessment)
-      : ruleBasedAssessment;
+  const assessment = selectAssessment(item, report, output, verdict);
 
   const isEmergency = report.isEmergency || output.isEmergency;
   const emergencySteps = isEmergency ? [buildEmergencyStep(item.locale)] : [];
@@ -47,6 +41,23 @@ function selectVerdict(output: ModelOutput, minimumVerdict: Verdict): Verdict {
   const isUncertain = !output.isReadable || output.confidence < MIN_LEGIT_CONFIDENCE;
   const verdict = output.verdict === "legit" && isUncertain ? "suspicious" : output.verdict;
   return getMostSevereVerdict([verdict, minimumVerdict]);
+}
+
+function selectAssessment(
+  item: AnalysisItem,
+  report: SignalReport,
+  output: ModelOutput,
+  verdict: Verdict,
+): Assessment {
+  // The model's text argues for its own verdict, so none of it fits a changed verdict.
+  if (verdict !== output.verdict) {
+    return buildRuleBasedResult(item, report, verdict);
+  }
+
+  const assessment = removeUnsafeText(output);
+  return hasRequiredText(assessment)
+    ? assessment
+    : fillEmptyFields(assessment, buildRuleBasedResult(item, report, verdict));
 }
 
 function fillEmptyFields(assessment: Assessment, defaults: Assessment): Assessment {

@@ -47,7 +47,8 @@ const modelOutputSchema = z.object({
 /** Returns the normalized output, or null if outputText is not a complete verdict in strict JSON. */
 export function parseModelOutput(outputText: string): ModelOutput | null {
   const output = modelOutputSchema.safeParse(parseJson(outputText)).data;
-  return output !== undefined && isComplete(output) ? output : null;
+  // A model that could not read the item has nothing to explain.
+  return output !== undefined && (!output.isReadable || hasRequiredText(output)) ? output : null;
 }
 
 function parseJson(text: string): unknown {
@@ -58,14 +59,14 @@ function parseJson(text: string): unknown {
   }
 }
 
-function isComplete(output: ModelOutput): boolean {
-  // A model that could not read the item has nothing to explain.
-  if (!output.isReadable) {
-    return true;
-  }
-
-  const hasRequiredRedFlags = output.verdict === "legit" || output.redFlags.length > 0;
-  return output.explanation !== "" && output.nextSteps.length > 0 && hasRequiredRedFlags;
+export function hasRequiredText({
+  verdict,
+  explanation,
+  redFlags,
+  nextSteps,
+}: Assessment): boolean {
+  const hasRequiredRedFlags = verdict === "legit" || redFlags.length > 0;
+  return explanation !== "" && nextSteps.length > 0 && hasRequiredRedFlags;
 }
 
 /** A value strictly between 0 and 1 is a probability: 0.94 must not be shown as 1%. */
