@@ -8,18 +8,24 @@ import {
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 
-test.describe("at the default text size, in both themes", () => {
+test.describe("at the default text size", () => {
   for (const [stateName, openState] of Object.entries(SCREEN_STATES)) {
-    test(`${stateName} has no accessibility violation`, async ({ app, page }) => {
+    test(`${stateName} has no inaccessible control`, async ({ app, page }) => {
+      await openState(app);
+      await app.setColorScheme("light");
+
+      expect(await page.evaluate(findInaccessibleControls)).toEqual([]);
+    });
+
+    test(`${stateName} has no low-contrast text in either theme`, async ({ app, page }) => {
       await openState(app);
 
       await app.setColorScheme("light");
-      const controlViolations = await page.evaluate(findInaccessibleControls);
       const lightViolations = await page.evaluate(findLowContrastText);
       await app.setColorScheme("dark");
       const darkViolations = await page.evaluate(findLowContrastText);
 
-      expect([...controlViolations, ...lightViolations, ...darkViolations]).toEqual([]);
+      expect([...lightViolations, ...darkViolations]).toEqual([]);
     });
   }
 });
