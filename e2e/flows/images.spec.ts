@@ -33,7 +33,7 @@ async function checkImage(app: AppDriver, image: Sharp, format: "jpeg" | "png") 
   return sharp(Buffer.from(request.postDataJSON().imageBase64, "base64")).metadata();
 }
 
-// The dev server recognises one picture at a time, and the app waits only so long for it.
+// Tests run in sequence, because parallel text recognition can exceed the app's 8 s timeout.
 test.describe.configure({ mode: "default" });
 
 for (const [fileName, expectedVerdict] of Object.entries(SAMPLE_VERDICTS)) {

@@ -7,5 +7,5 @@ const server = await startDevServer(loadDevelopmentEnvironment()).catch(exitWith
 
 await waitForStopRequest();
 await server.stop();
-// The text recognition worker would keep the process alive.
+// The polling timer of waitForStopRequest would keep the process alive.
 process.exit(0);

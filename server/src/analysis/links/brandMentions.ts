@@ -6,7 +6,7 @@ import type { Substitution } from "./linkSignal";
 import { isGenericWord } from "./lureWords";
 import { createSkeleton, getSourceRange, listSubstitutions } from "./skeleton";
 
-/** A place where text spells, disguises or misspells a brand's name. */
+/** A range of text that spells, disguises or misspells a brand's name. */
 export type BrandMention = {
   keyword: BrandKeyword;
   range: TextRange;

@@ -31,8 +31,8 @@ export function detectMixedAlphabets({ chosenText, suffix }: LinkParts): LinkSig
 
   for (const { 0: part, index: partStart } of chosenText.matchAll(/[^.-]+/g)) {
     // A word wholly in one alphabet is normal under the suffix of a country that uses it.
-    const isOutOfPlace = /[a-z]/.test(part) || /^[a-z]{3,}$/.test(suffix);
-    if (!isOutOfPlace || !isAscii(Array.from(part, convertToLatin).join(""))) {
+    const isLatinExpected = /[a-z]/.test(part) || /^[a-z]{3,}$/.test(suffix);
+    if (!isLatinExpected || !isAscii(Array.from(part, convertToLatin).join(""))) {
       continue;
     }
     for (const { 0: found, index } of part.matchAll(LOOKALIKE_LETTER)) {

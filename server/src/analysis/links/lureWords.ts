@@ -27,8 +27,8 @@ export function detectLureWords({ siteName, isCheapAddress }: LinkParts): LinkSi
     return null;
   }
 
-  // Honest firms have names such as "securepay" too, so two lure words need a second sign.
-  const hasSecondSign = siteName.includes("-") || isCheapAddress;
-  const isWarning = words.length >= (hasSecondSign ? 2 : 3);
+  // Genuine sites have names such as "securepay" too, so two lure words need a second signal.
+  const hasSecondSignal = siteName.includes("-") || isCheapAddress;
+  const isWarning = words.length >= (hasSecondSignal ? 2 : 3);
   return { type: "lureWords", words, strength: isWarning ? "warning" : "hint" };
 }

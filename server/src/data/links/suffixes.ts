@@ -16,7 +16,7 @@ export const GOVERNMENT_DOMAINS = new Set(
   ),
 );
 
-/** Country domains that are sold to anyone, or are slips for .com, so they imply no local branch. */
+/** Country domains that are sold to anyone, or are typos of .com, so they imply no local branch. */
 export const OPEN_COUNTRY_SUFFIXES = new Set(
   "ai cm cn co gg im io la ly me om ru sh so su to tv us ws".split(" "),
 );
