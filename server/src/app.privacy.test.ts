@@ -1,11 +1,11 @@
 import request, { type Response } from "supertest";
 import { describe, expect, it } from "vitest";
 
+import { createSolidImage } from "./analysis/images/testing/createImage";
 import { HttpError } from "./httpError";
 import { hashInstallId } from "./middleware/installId";
 import { buildEvent, getQuota, postCheck, postEvents } from "./testing/apiRequests";
 import { insertInstall } from "./testing/installFixtures";
-import { createSolidImage } from "./testing/solidImage";
 import { createStubModel } from "./testing/stubModel";
 import { STUB_VERDICT } from "./testing/stubVerdict";
 import { setUpTestDatabase } from "./testing/testDatabase";

@@ -4,7 +4,7 @@ import { describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { createJsonLogger } from "./logger";
 import { scheduleExpiredRowDeletion } from "./retention";
-import { addDaysToNow } from "./testing/installFixtures";
+import { getDateInDays } from "./testing/dates";
 import { setUpTestDatabase } from "./testing/testDatabase";
 
 const { database } = await setUpTestDatabase();
@@ -37,8 +37,8 @@ describe("scheduleExpiredRowDeletion", () => {
 
   it("deletes digests after seven days", async () => {
     await database("charged_checks").insert([
-      { install_id_hash: "hash", digest: "expired", created_at: addDaysToNow(-7.1) },
-      { install_id_hash: "hash", digest: "current", created_at: addDaysToNow(-6.9) },
+      { install_id_hash: "hash", digest: "expired", created_at: getDateInDays(-7.1) },
+      { install_id_hash: "hash", digest: "current", created_at: getDateInDays(-6.9) },
     ]);
 
     await startDeletion();
@@ -47,8 +47,8 @@ describe("scheduleExpiredRowDeletion", () => {
   });
 
   it("deletes events after 180 days", async () => {
-    await insertEvent("expired", addDaysToNow(-181));
-    await insertEvent("current", addDaysToNow(-179));
+    await insertEvent("expired", getDateInDays(-181));
+    await insertEvent("current", getDateInDays(-179));
 
     await startDeletion();
 
@@ -59,7 +59,7 @@ describe("scheduleExpiredRowDeletion", () => {
     vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
     onTestFinished(() => void vi.useRealTimers());
     await startDeletion();
-    await insertEvent("later", addDaysToNow(-181));
+    await insertEvent("later", getDateInDays(-181));
 
     vi.advanceTimersByTime(5 * 60 * 1000);
 

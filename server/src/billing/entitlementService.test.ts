@@ -3,9 +3,9 @@ import { randomUUID } from "node:crypto";
 import { NO_ENTITLEMENT } from "@scamlight/contract";
 import { afterEach, describe, expect, it, vi } from "vitest";
 
+import { getDateInDays } from "../testing/dates";
 import { setUpTestDatabase } from "../testing/testDatabase";
 import { createBillingApi } from "./testing/billingApi";
-import { getDateInDays } from "./testing/dates";
 import { startPlayStoreStub } from "./testing/playStoreStub";
 
 const { database } = await setUpTestDatabase();

@@ -1,8 +1,8 @@
 import { type Entitlement, NO_ENTITLEMENT } from "@scamlight/contract";
 import { describe, expect, it } from "vitest";
 
+import { getDateInDays } from "../testing/dates";
 import { selectEntitlement } from "./selectEntitlement";
-import { getDateInDays } from "./testing/dates";
 
 const NOW = getDateInDays(0);
 

@@ -3,7 +3,8 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 
 import type { StoreSubscription } from "../billing/storeVerifier";
-import { getDateInDays } from "../billing/testing/dates";
+import { getDateInDays } from "../testing/dates";
+import { buildSubscription } from "../testing/installFixtures";
 import { setUpTestDatabase } from "../testing/testDatabase";
 import { createSubscriptionRepository } from "./subscriptionRepository";
 
@@ -11,17 +12,7 @@ const { database } = await setUpTestDatabase();
 const repository = createSubscriptionRepository(database);
 
 async function saveSubscription(overrides?: Partial<StoreSubscription>, verifiedAt = new Date()) {
-  const subscription: StoreSubscription = {
-    storeSubscriptionId: randomUUID(),
-    isSandbox: false,
-    plan: "monthly",
-    state: "active",
-    periodEnd: getDateInDays(30),
-    isTrial: false,
-    replacedStoreSubscriptionId: null,
-    acknowledgePurchase: null,
-    ...overrides,
-  };
+  const subscription = buildSubscription(overrides);
   const id = await repository.saveSubscription("google", subscription, verifiedAt);
   return { id, storeSubscriptionId: subscription.storeSubscriptionId };
 }

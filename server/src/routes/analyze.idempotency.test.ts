@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { describe, expect, it } from "vitest";
 
+import { createSolidImage } from "../analysis/images/testing/createImage";
 import { getFreeChecksUsed, postCheck, repeatRequest } from "../testing/apiRequests";
 import { insertInstall } from "../testing/installFixtures";
-import { createSolidImage } from "../testing/solidImage";
 import { createPausedModel, createStubModel } from "../testing/stubModel";
 import { setUpTestDatabase } from "../testing/testDatabase";
 import { startTestServer } from "../testing/testServer";

@@ -5,7 +5,8 @@ import { describe, expect, it, vi } from "vitest";
 
 import { HttpError } from "../httpError";
 import { getFreeChecksUsed, postCheck, repeatRequest } from "../testing/apiRequests";
-import { addDaysToNow, insertInstall, insertSubscription } from "../testing/installFixtures";
+import { getDateInDays } from "../testing/dates";
+import { insertInstall, insertSubscription } from "../testing/installFixtures";
 import { createPausedModel, createStubModel } from "../testing/stubModel";
 import { setUpTestDatabase } from "../testing/testDatabase";
 import { startTestServer } from "../testing/testServer";
@@ -126,7 +127,7 @@ describe("POST /analyze with a plan", () => {
     async ({ state, daysLeft, expectedStatus }) => {
       const { url } = await startTestServer(databaseUrl);
       const installId = await insertInstall(database, 5);
-      await insertSubscription(database, installId, { state, periodEnd: addDaysToNow(daysLeft) });
+      await insertSubscription(database, installId, { state, periodEnd: getDateInDays(daysLeft) });
 
       const response = await postCheck(url, installId);
 
@@ -137,10 +138,10 @@ describe("POST /analyze with a plan", () => {
   it("allows a check after a renewal whose notification was missed", async () => {
     const installId = await insertInstall(database, 5);
     const subscription = await insertSubscription(database, installId, {
-      periodEnd: addDaysToNow(-1),
+      periodEnd: getDateInDays(-1),
     });
     const apple = {
-      getSubscription: async () => ({ ...subscription, periodEnd: addDaysToNow(29) }),
+      getSubscription: async () => ({ ...subscription, periodEnd: getDateInDays(29) }),
       verifyReceipt: vi.fn(),
       verifyNotification: vi.fn(),
     };

@@ -4,18 +4,12 @@ import { MAX_IMAGE_BYTES } from "@scamlight/contract";
 import request from "supertest";
 import { describe, expect, it } from "vitest";
 
+import { createPaddedImage } from "../analysis/images/testing/createImage";
 import { postCheck } from "../testing/apiRequests";
-import { createSolidImage } from "../testing/solidImage";
 import { setUpTestDatabase } from "../testing/testDatabase";
 import { startTestServer } from "../testing/testServer";
 
 const { databaseUrl } = await setUpTestDatabase();
-
-/** A JPEG decoder ignores the bytes after the end of the image. */
-async function createPaddedImage(byteCount: number): Promise<string> {
-  const image = Buffer.from(await createSolidImage("white"), "base64");
-  return Buffer.concat([image], byteCount).toString("base64");
-}
 
 describe("POST /analyze validation", () => {
   it.each([

@@ -5,9 +5,9 @@ import { describe, expect, it } from "vitest";
 
 import { startAppStoreStub } from "../billing/testing/appStoreStub";
 import { createBillingApi } from "../billing/testing/billingApi";
-import { getDateInDays } from "../billing/testing/dates";
 import { startPlayStoreStub } from "../billing/testing/playStoreStub";
 import { postCheck, repeatRequest } from "../testing/apiRequests";
+import { getDateInDays } from "../testing/dates";
 import { setUpTestDatabase } from "../testing/testDatabase";
 import { startTestServer } from "../testing/testServer";
 

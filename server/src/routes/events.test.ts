@@ -5,7 +5,7 @@ import type { Campaign, UsageEvent } from "@scamlight/contract";
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { buildEvent, postEvents } from "../testing/apiRequests";
-import { addDaysToNow } from "../testing/installFixtures";
+import { getDateInDays } from "../testing/dates";
 import { setUpTestDatabase } from "../testing/testDatabase";
 import { startTestServer } from "../testing/testServer";
 
@@ -62,7 +62,7 @@ describe("POST /events", () => {
       events: [buildEvent({ occurredAt: "9999-01-01T00:00:00Z" })],
     });
 
-    expect(await database("events").where("occurred_at", "<", addDaysToNow(1))).toHaveLength(1);
+    expect(await database("events").where("occurred_at", "<", getDateInDays(1))).toHaveLength(1);
   });
 
   it.each<{ problem: string; batchOverrides: object }>([

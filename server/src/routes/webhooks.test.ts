@@ -6,12 +6,12 @@ import { describe, expect, it } from "vitest";
 import { startAppStoreStub } from "../billing/testing/appStoreStub";
 import { createBillingApi } from "../billing/testing/billingApi";
 import { generateCertificateChain, signPayload } from "../billing/testing/certificateChain";
-import { getDateInDays } from "../billing/testing/dates";
 import {
   buildPushBody,
   signPushHeader,
   startPlayStoreStub,
 } from "../billing/testing/playStoreStub";
+import { getDateInDays } from "../testing/dates";
 import { setUpTestDatabase } from "../testing/testDatabase";
 
 const { database } = await setUpTestDatabase();

@@ -5,11 +5,7 @@ import type { Knex } from "knex";
 import type { StoreSubscription } from "../billing/storeVerifier";
 import { hashInstallId } from "../middleware/installId";
 import { createSubscriptionRepository } from "../repositories/subscriptionRepository";
-
-/** Returns the time dayCount days from now; a negative dayCount gives a time in the past. */
-export function addDaysToNow(dayCount: number): Date {
-  return new Date(Date.now() + dayCount * 24 * 60 * 60 * 1000);
-}
+import { getDateInDays } from "./dates";
 
 /** Stores a new install and returns its id. */
 export async function insertInstall(database: Knex, freeChecksUsed: number): Promise<string> {
@@ -21,23 +17,28 @@ export async function insertInstall(database: Knex, freeChecksUsed: number): Pro
   return installId;
 }
 
+/** Defaults to an active monthly subscription with 30 days left. */
+export function buildSubscription(overrides: Partial<StoreSubscription> = {}): StoreSubscription {
+  return {
+    storeSubscriptionId: randomUUID(),
+    isSandbox: false,
+    plan: "monthly",
+    state: "active",
+    periodEnd: getDateInDays(30),
+    isTrial: false,
+    replacedStoreSubscriptionId: null,
+    acknowledgePurchase: null,
+    ...overrides,
+  };
+}
+
 /** Attaches an Apple subscription to installId, by default an active one, and returns it. */
 export async function insertSubscription(
   database: Knex,
   installId: string,
   overrides: Partial<StoreSubscription> = {},
 ): Promise<StoreSubscription> {
-  const subscription: StoreSubscription = {
-    storeSubscriptionId: randomUUID(),
-    isSandbox: false,
-    plan: "monthly",
-    state: "active",
-    periodEnd: addDaysToNow(30),
-    isTrial: false,
-    replacedStoreSubscriptionId: null,
-    acknowledgePurchase: null,
-    ...overrides,
-  };
+  const subscription = buildSubscription(overrides);
 
   const repository = createSubscriptionRepository(database);
   const subscriptionId = await repository.saveSubscription("apple", subscription, new Date());

@@ -6,7 +6,7 @@ import request from "supertest";
 import { beforeEach, describe, expect, it } from "vitest";
 
 import { createBillingApi } from "../../../../server/src/billing/testing/billingApi";
-import { getDateInDays } from "../../../../server/src/billing/testing/dates";
+import { getDateInDays } from "../../../../server/src/testing/dates";
 import { setUpTestDatabase } from "../../../../server/src/testing/testDatabase";
 import { createFakeStore } from "./fakeStore";
 

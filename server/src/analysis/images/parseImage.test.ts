@@ -2,11 +2,7 @@ import { MAX_IMAGE_BYTES } from "@scamlight/contract";
 import { describe, expect, it } from "vitest";
 
 import { parseImage } from "./parseImage";
-import { createBlankImage, encodeImage } from "./testing/createImage";
-
-async function createJpegBase64(byteCount: number): Promise<string> {
-  return Buffer.concat([await createBlankImage().toBuffer()], byteCount).toString("base64");
-}
+import { createBlankImage, createPaddedImage, encodeImage } from "./testing/createImage";
 
 describe("parseImage", () => {
   it.each(["jpeg", "png", "webp"] as const)("detects the format %s", async (format) => {
@@ -37,13 +33,13 @@ describe("parseImage", () => {
   });
 
   it("accepts exactly 1.5 MB", async () => {
-    const image = await parseImage(await createJpegBase64(MAX_IMAGE_BYTES));
+    const image = await parseImage(await createPaddedImage(MAX_IMAGE_BYTES));
 
     expect(image.mimeType).toBe("image/jpeg");
   });
 
   it("rejects one byte over 1.5 MB", async () => {
-    await expect(parseImage(await createJpegBase64(MAX_IMAGE_BYTES + 1))).rejects.toMatchObject({
+    await expect(parseImage(await createPaddedImage(MAX_IMAGE_BYTES + 1))).rejects.toMatchObject({
       statusCode: 413,
       message: "imageBase64 must decode to at most 1572864 bytes; received 1572865.",
     });

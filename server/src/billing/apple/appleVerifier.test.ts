@@ -1,8 +1,8 @@
 import { describe, expect, it } from "vitest";
 
+import { getDateInDays } from "../../testing/dates";
 import { type AppleSubscription, startAppStoreStub } from "../testing/appStoreStub";
 import { generateCertificateChain, signPayload } from "../testing/certificateChain";
-import { getDateInDays } from "../testing/dates";
 
 const appStore = await startAppStoreStub();
 const { verifier } = appStore;

@@ -1,8 +1,8 @@
 import { base64url } from "jose";
 import { describe, expect, it } from "vitest";
 
+import { getDateInDays } from "../../testing/dates";
 import { generateCertificateChain, signPayload } from "../testing/certificateChain";
-import { getDateInDays } from "../testing/dates";
 import { verifySignedPayload } from "./signedPayload";
 
 const chain = await generateCertificateChain();

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { getDateInDays } from "../testing/dates";
+import { getDateInDays } from "../../testing/dates";
 import { startPlayStoreStub } from "../testing/playStoreStub";
 
 const playStore = await startPlayStoreStub();

@@ -3,11 +3,11 @@ import { randomInt } from "node:crypto";
 import { Router } from "express";
 import { jwtVerify } from "jose";
 
+import { getDateInDays } from "../../testing/dates";
 import { createAppleVerifier } from "../apple/appleVerifier";
 import type { AppleConfig } from "../storeConfig";
 import type { StoreVerifier } from "../storeVerifier";
 import { type CertificateChain, generateCertificateChain, signPayload } from "./certificateChain";
-import { getDateInDays } from "./dates";
 import { EC_KEY_PAIR, exportPem } from "./keyPairs";
 import { type StubServer, startStubServer } from "./stubServer";
 

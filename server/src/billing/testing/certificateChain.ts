@@ -8,7 +8,7 @@ import {
 } from "@peculiar/x509";
 import { SignJWT } from "jose";
 
-import { getDateInDays } from "./dates";
+import { getDateInDays } from "../../testing/dates";
 
 const DER_NULL = new Uint8Array([5, 0]);
 

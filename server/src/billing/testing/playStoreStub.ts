@@ -3,10 +3,10 @@ import { generateKeyPairSync, type KeyObject, randomUUID } from "node:crypto";
 import express, { Router } from "express";
 import { jwtVerify, SignJWT } from "jose";
 
+import { getDateInDays } from "../../testing/dates";
 import { createGoogleVerifier } from "../google/googleVerifier";
 import type { GoogleConfig } from "../storeConfig";
 import type { StoreVerifier } from "../storeVerifier";
-import { getDateInDays } from "./dates";
 import { exportPem, RSA_KEY_PAIR } from "./keyPairs";
 import { type StubServer, startStubServer } from "./stubServer";
 

@@ -2,6 +2,7 @@ import { vi } from "vitest";
 
 import type { AnalysisItem } from "../../analysisItem";
 import { extractSignals } from "../../extractSignals";
+import { createItem } from "../../messages/testing/createItem";
 import type { ModelOutput } from "../modelOutput";
 import type { VerdictInput, VerdictModel } from "../verdictModel";
 
@@ -28,14 +29,7 @@ export const LEGIT_OUTPUT: ModelOutput = {
 
 /** Returns an ordinary text message, changed by overrides, with its real signal report. */
 export function createVerdictInput(overrides: Partial<AnalysisItem> = {}): VerdictInput {
-  const item: AnalysisItem = {
-    inputType: "text",
-    text: "See you at lunch on Sunday",
-    image: null,
-    qrCodeContents: [],
-    locale: "en-GB",
-    ...overrides,
-  };
+  const item = createItem("See you at lunch on Sunday", overrides);
   return { item, report: extractSignals(item) };
 }
 
