@@ -3,6 +3,12 @@ import { z } from "zod";
 export const inputTypeSchema = z.enum(["screenshot", "photo", "text", "link", "describe"]);
 export type InputType = z.infer<typeof inputTypeSchema>;
 
+export type ImageInputType = Extract<InputType, "screenshot" | "photo">;
+
+export function isImageInputType(inputType: InputType): inputType is ImageInputType {
+  return inputType === "screenshot" || inputType === "photo";
+}
+
 export const verdictSchema = z.enum(["scam", "suspicious", "legit"]);
 export type Verdict = z.infer<typeof verdictSchema>;
 

@@ -2,7 +2,7 @@ import { MAX_LINK_LENGTH } from "./limits";
 import { cleanLinkInput } from "./linkInputCleanup";
 import { findTextInputProblem } from "./textInput";
 
-export { LINK_TEXT_REWRITES, trimTrailingPunctuation } from "./linkInputCleanup";
+export { LINK_START, LINK_TEXT_REWRITES, trimTrailingPunctuation } from "./linkInputCleanup";
 
 /** "message" means that a whole message was pasted, which can be checked as text. */
 export type LinkInputProblem =

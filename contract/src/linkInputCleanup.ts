@@ -11,7 +11,7 @@ export const LINK_TEXT_REWRITES: { pattern: RegExp; replacement: string }[] = [
 /** A link with a label, as Markdown and plain-text email write it: [label](link), label<link>. */
 const LABELLED_LINK = /^(?:\[[^\]]*\]\(|[^\s<]+<)(https?:\/\/\S+)[)>]$/i;
 const SPACED_DOT = / dot | \. ?|\. (?=(?:com|net|org|gov|co)\b)/gi;
-const LINK_START = /^\W?(?:https?:|www\.)/i;
+export const LINK_START = /^\W?(?:https?:|www\.)/i;
 const COMPLETE_HOST = /^(?:https?:\/\/)?[^/]+\.(?:com|net|org|gov|uk|ca|au|nz|ie|in|sg)$/i;
 
 const LEADING_PUNCTUATION = /^[\s"'`“”‘’„«‹<([{*_•]+/;

@@ -1,6 +1,6 @@
+import type { ImageInputType } from "@scamlight/contract";
 import { randomUUID } from "expo-crypto";
 
-import type { ImageInputType } from "../lib/check";
 import type { SourceImage } from "../lib/image";
 import { prepareImage } from "../services/prepareImage";
 import { useImageDraftStore } from "../store/imageDraftStore";

@@ -5,16 +5,21 @@ import { useServices } from "./useServices";
 
 const PLAN_ORDER = ["annual", "monthly"];
 
+/** offers is empty until status is "done". */
+type Plans = Pick<AsyncResult<unknown>, "status" | "retry"> & { offers: PlanOffer[] };
+
 /** Loads the store's plans. An install that has used its trial is offered none. */
-export function usePlans(): AsyncResult<PlanOffer[]> {
+export function usePlans(): Plans {
   const { billing } = useServices();
   const { entitlement } = useQuota();
-  const plans = useAsyncResult(() => billing.getPlans());
+  const result = useAsyncResult(() => billing.getPlans());
 
-  if (plans.status !== "done") {
-    return plans;
-  }
-  const offers = PLAN_ORDER.flatMap((plan) => plans.value.filter((offer) => offer.plan === plan));
-  const offersWithoutTrial = offers.map((offer) => ({ ...offer, trialDayCount: null }));
-  return { ...plans, value: entitlement.trialUsed ? offersWithoutTrial : offers };
+  const storeOffers = result.status === "done" ? result.value : [];
+  const sortedOffers = PLAN_ORDER.flatMap((plan) =>
+    storeOffers.filter((offer) => offer.plan === plan),
+  );
+  const offers = entitlement.trialUsed
+    ? sortedOffers.map((offer) => ({ ...offer, trialDayCount: null }))
+    : sortedOffers;
+  return { status: result.status, retry: result.retry, offers };
 }

@@ -1,14 +1,15 @@
 import {
   analysisResultSchema,
   inputTypeSchema,
+  isImageInputType,
   type AnalysisResult,
+  type ImageInputType,
   type InputType,
 } from "@scamlight/contract";
 import { z } from "zod";
 
 import { createSnippet, skipHeaderLines } from "./snippet";
 
-export type ImageInputType = Extract<InputType, "screenshot" | "photo">;
 export type TextInputType = Exclude<InputType, ImageInputType>;
 
 /** The content of one check. checkId is also the request's idempotency key. */
@@ -54,10 +55,6 @@ export type Check = z.infer<typeof checkSchema>;
 export type DoneCheck = z.infer<typeof doneCheckSchema>;
 export type FailedCheck = z.infer<typeof failedCheckSchema>;
 type PendingCheck = z.infer<typeof pendingCheckSchema>;
-
-export function isImageInputType(inputType: InputType): inputType is ImageInputType {
-  return inputType === "screenshot" || inputType === "photo";
-}
 
 export function getThumbnailPath(checkId: string): string {
   return `${checkId}-thumbnail`;

@@ -1,7 +1,7 @@
-import { parseLinkInput } from "@scamlight/contract";
+import { parseLinkInput, type ImageInputType } from "@scamlight/contract";
 import type { SharePayload } from "expo-sharing";
 
-import type { ImageInputType, TextInputType } from "./check";
+import type { TextInputType } from "./check";
 import type { SourceImage } from "./image";
 
 export type IncomingItem =

@@ -1,3 +1,4 @@
+import { isImageInputType } from "@scamlight/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,7 +12,7 @@ import StatusMessage from "../components/StatusMessage";
 import { useCheck } from "../hooks/useCheck";
 import { useOpenInput } from "../hooks/useOpenInput";
 import { useServices } from "../hooks/useServices";
-import { getUploadPath, isImageInputType } from "../lib/check";
+import { getUploadPath } from "../lib/check";
 import type { ScreenProps } from "../navigation/routes";
 import { useRejectionReason } from "../store/rejectionStore";
 

@@ -33,8 +33,7 @@ export default function PaywallScreen({ navigation, route }: ScreenProps<"Paywal
   const { operation, message, purchasePlan, restorePlan } = usePurchase();
   const [selectedPlan, setSelectedPlan] = useState<PaidPlan>("annual");
 
-  const offers = plans.status === "done" ? plans.value : [];
-  const selectedOffer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
+  const selectedOffer = plans.offers.find(({ plan }) => plan === selectedPlan) ?? plans.offers[0];
   const isBusy = operation !== undefined;
   const isPurchaseOutstanding = message === "pending" || message === "unconfirmed";
 
@@ -129,7 +128,7 @@ export default function PaywallScreen({ navigation, route }: ScreenProps<"Paywal
       {plans.status === "failed" && message === undefined && (
         <PurchaseNotice message="storeUnreachable" />
       )}
-      {offers.map((offer) => (
+      {plans.offers.map((offer) => (
         <PlanOption
           key={offer.plan}
           offer={offer}

@@ -23,8 +23,7 @@ export default function TrialOfferScreen({ navigation }: ScreenProps<"TrialOffer
   const { isUnlimited } = useQuota();
   const { operation, message, purchasePlan } = usePurchase();
 
-  const offers = plans.status === "done" ? plans.value : [];
-  const trialOffer = offers.find(
+  const trialOffer = plans.offers.find(
     ({ plan, trialDayCount }) => plan === "annual" && trialDayCount !== null,
   );
   const hasTrialButton = plans.status === "loading" || trialOffer !== undefined;

@@ -1,8 +1,8 @@
+import type { ImageInputType } from "@scamlight/contract";
 import { z } from "zod";
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 
-import type { ImageInputType } from "../lib/check";
 import type { PreparedImage } from "../lib/image";
 import { createPersistOptions } from "./persistence";
 

@@ -1,6 +1,6 @@
-import { inputTypeSchema, type InputType } from "@scamlight/contract";
+import { inputTypeSchema, isImageInputType, type InputType } from "@scamlight/contract";
 
-import { isImageInputType, type Check } from "../lib/check";
+import type { Check } from "../lib/check";
 import { useImageDraftStore } from "./imageDraftStore";
 import { useTextDraftStore } from "./textDraftStore";
 

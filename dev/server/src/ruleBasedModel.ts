@@ -1,10 +1,10 @@
+import { isImageInputType } from "@scamlight/contract";
 import { eld } from "eld/extrasmall";
 
 import type { Assessment } from "../../../server/src/analysis/analysisItem";
 import { buildRuleBasedResult } from "../../../server/src/analysis/explanation/buildRuleBasedResult";
 import { describeLinkSignals } from "../../../server/src/analysis/links/describeLinkSignals";
 import { isCommonWord } from "../../../server/src/analysis/links/dictionary";
-import { isRecognizedText } from "../../../server/src/analysis/messages/findItemLinks";
 import type { VerdictInput, VerdictModel } from "../../../server/src/analysis/model/verdictModel";
 
 const OTHER_LANGUAGE_RESULT = {
@@ -84,7 +84,7 @@ function assessItem({ item, report }: VerdictInput): Assessment {
 function isReadable({ item, report }: VerdictInput): boolean {
   const letterCount = item.text.match(READABLE_WORD)?.join("").length ?? 0;
   return (
-    !isRecognizedText(item) ||
+    !isImageInputType(item.inputType) ||
     item.qrCodeContents.length > 0 ||
     report.links.length > 0 ||
     letterCount >= MIN_READABLE_LETTER_COUNT

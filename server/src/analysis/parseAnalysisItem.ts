@@ -1,5 +1,6 @@
 import {
   findTextInputProblem,
+  isImageInputType,
   MAX_LINK_LENGTH,
   MAX_TEXT_LENGTH,
   parseLinkInput,
@@ -27,7 +28,7 @@ export async function parseAnalysisItem(
   const text = request.text ?? "";
   const item: AnalysisItem = { inputType, text, image: null, qrCodeContents: [], locale };
 
-  if (inputType === "screenshot" || inputType === "photo") {
+  if (isImageInputType(inputType)) {
     if (imageBase64 === null) {
       throw createRequestError(`imageBase64 is required when inputType is ${inputType}.`);
     }

@@ -1,3 +1,5 @@
+const MAX_ADDRESS_LENGTH = 60;
+
 const TRAILING_HIGH_SURROGATE = /[\uD800-\uDBFF]$/;
 
 /** Bounded, so that text in a script without spaces loses at most 40 more characters. */
@@ -14,4 +16,9 @@ export function truncateAtWord(text: string, maxLength: number): string {
     return text;
   }
   return `${truncateText(text, maxLength - 1).replace(TRAILING_PARTIAL_WORD, "")}…`;
+}
+
+/** Keeps the end of a long address, because the end decides where it goes. */
+export function truncateAddress(address: string): string {
+  return address.length > MAX_ADDRESS_LENGTH ? `…${address.slice(-MAX_ADDRESS_LENGTH)}` : address;
 }

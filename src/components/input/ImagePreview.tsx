@@ -1,10 +1,10 @@
+import type { ImageInputType } from "@scamlight/contract";
 import { useNavigation } from "@react-navigation/native";
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { ImageInputType } from "../../lib/check";
 import type { PreparedImage } from "../../lib/image";
 import type { AppNavigation } from "../../navigation/routes";
 import type { ImageDraft } from "../../store/imageDraftStore";

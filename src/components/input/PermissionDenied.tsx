@@ -1,7 +1,7 @@
+import type { ImageInputType } from "@scamlight/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { ImageInputType } from "../../lib/check";
 import { inputTypeIcons } from "../../theme/icons";
 import BackButton from "../BackButton";
 import Button from "../Button";

@@ -1,8 +1,9 @@
+import { isImageInputType } from "@scamlight/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRegion } from "../../hooks/useRegion";
-import { isImageInputType, type DoneCheck } from "../../lib/check";
+import type { DoneCheck } from "../../lib/check";
 import { describeCheckDetails } from "../../lib/resultText";
 import { truncateText } from "../../lib/truncateText";
 import { inputTypeIcons } from "../../theme/icons";

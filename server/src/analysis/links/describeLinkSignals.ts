@@ -1,10 +1,9 @@
 import type { LinkSummary } from "@scamlight/contract";
 
 import type { UserContentKind } from "../../data/links/userContentHosts";
+import { truncateAddress } from "../truncateText";
 import type { LinkReport, LinkSignal, Substitution } from "./linkSignal";
 import { isAscii } from "./skeleton";
-
-const MAX_QUOTE_LENGTH = 60;
 
 export const USER_CONTENT_CAUTIONS: Record<UserContentKind, string> = {
   site: "Anyone can make a page on this site",
@@ -27,13 +26,13 @@ export function describeLinkSignals({ signals, summary, verdict }: LinkReport): 
 }
 
 function describeSignal(signal: LinkSignal, summary: LinkSummary): string | string[] {
-  const destination = shortenText(summary.domain ?? summary.displayHost);
+  const destination = truncateAddress(summary.domain ?? summary.displayHost);
 
   switch (signal.type) {
     case "lookalikeCharacters":
       return [...new Set(signal.substitutions.map(describeSubstitution))].slice(0, 2);
     case "misspelledBrand":
-      return `It spells ${signal.brand.name}'s name as “${shortenText(signal.spelling)}”`;
+      return `It spells ${signal.brand.name}'s name as “${truncateAddress(signal.spelling)}”`;
     case "brandInSubdomain":
       return `The name ${signal.brand.name} comes first, but the link goes to ${destination}`;
     case "brandWithWords":
@@ -87,9 +86,4 @@ function describeSubstitution({ found, expected }: Substitution): string {
   return found.length > 1
     ? `The letters ${Array.from(found.toUpperCase()).join(" and ")} stand in for ${target}`
     : `The letter ${found.toUpperCase()} stands in for ${target}`;
-}
-
-/** Keeps the end of text, because the end of an address decides where it goes. */
-function shortenText(text: string): string {
-  return text.length > MAX_QUOTE_LENGTH ? `…${text.slice(-MAX_QUOTE_LENGTH)}` : text;
 }

@@ -1,6 +1,6 @@
-import { trimTrailingPunctuation } from "@scamlight/contract";
+import { LINK_START, trimTrailingPunctuation } from "@scamlight/contract";
 
-import { findLinksInToken, LINK_START, type FoundLink } from "./findLinksInToken";
+import { findLinksInToken, type FoundLink } from "./findLinksInToken";
 import { restoreLinkText } from "./restoreLinkText";
 
 type Token = { text: string; start: number };

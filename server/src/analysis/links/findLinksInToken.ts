@@ -1,4 +1,4 @@
-import { trimTrailingPunctuation, type TextRange } from "@scamlight/contract";
+import { LINK_START, trimTrailingPunctuation, type TextRange } from "@scamlight/contract";
 
 import { isCommonWord } from "./dictionary";
 import { parseLink } from "./parseLink";
@@ -6,7 +6,6 @@ import { parseLink } from "./parseLink";
 export type FoundLink = { url: URL; range: TextRange };
 
 const SCHEME = /https?:\/\//i;
-export const LINK_START = /^\W?(?:https?:|www\.)/i;
 /** Userinfo, host and port. It matches any word, so that a search never backtracks. */
 const AUTHORITY = /[\p{L}\d](?:[\p{L}\p{M}\d_@%+-]|\.(?!\.)|:(?=\d))*/gu;
 

@@ -1,4 +1,4 @@
-import type { TextRange } from "@scamlight/contract";
+import { isImageInputType, type TextRange } from "@scamlight/contract";
 
 import type { AnalysisItem } from "../analysisItem";
 import { analyzeLink } from "../links/analyzeLink";
@@ -8,10 +8,6 @@ import { parseLink } from "../links/parseLink";
 
 /** range is null for a link in a QR code. */
 export type ItemLink = { report: LinkReport; range: TextRange | null };
-
-export function isRecognizedText({ inputType }: AnalysisItem): boolean {
-  return inputType === "screenshot" || inputType === "photo";
-}
 
 function findTextLinks(item: AnalysisItem): { url: URL; range: TextRange }[] {
   if (item.inputType !== "link") {
@@ -25,7 +21,7 @@ function findTextLinks(item: AnalysisItem): { url: URL; range: TextRange }[] {
 
 /** Returns every link in the text and the QR codes of item, riskiest first. */
 export function findItemLinks(item: AnalysisItem): ItemLink[] {
-  const source = isRecognizedText(item) ? "recognized_text" : "text";
+  const source = isImageInputType(item.inputType) ? "recognized_text" : "text";
   const textLinks = findTextLinks(item).map(({ url, range }) => ({
     report: analyzeLink(url, source),
     range,

@@ -1,3 +1,5 @@
+import { isImageInputType } from "@scamlight/contract";
+
 import type { Brand } from "../../data/brands/index";
 import type { SignalType } from "../../data/messages/signalRules";
 import type { AnalysisItem } from "../analysisItem";
@@ -6,7 +8,7 @@ import type { Signal } from "../signalReport";
 import { findAddressSignals } from "./findAddressSignals";
 import { BRAND_WORDS, findClaimedSender } from "./findClaimedSender";
 import { findEntities } from "./findEntities";
-import { isRecognizedText, type ItemLink } from "./findItemLinks";
+import type { ItemLink } from "./findItemLinks";
 import { findLinkSignals } from "./findLinkSignals";
 import { findWordingSignals, RULE_WORDS } from "./findWordingSignals";
 import { createLexicon } from "./normalizeWord";
@@ -31,7 +33,7 @@ function getSenderSignals(sender: Brand | null): Signal[] {
 /** Text recognition swaps characters by itself, so only pasted text can show a deliberate disguise. */
 function findDisguisedWords(item: AnalysisItem, tokens: Token[]): Signal[] {
   return tokens
-    .filter(({ isDisguised }) => isDisguised && !isRecognizedText(item))
+    .filter(({ isDisguised }) => isDisguised && !isImageInputType(item.inputType))
     .map(({ start, end }) => ({ type: "disguisedWord", range: { start, end } }));
 }
 
